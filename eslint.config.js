@@ -1,0 +1,65 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+const importPlugin = require('eslint-plugin-import');
+
+/** Each entry may import only the entries that follow it. */
+const LAYERS = [
+  ['screens'],
+  ['components'],
+  ['redux', 'design-system'],
+  ['services'],
+  ['report', 'evidence', 'database'],
+  ['domain', 'platform'],
+];
+
+const toSourcePaths = (names) => names.map((name) => `./src/${name}`);
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: toSourcePaths(layer),
+  from: toSourcePaths(LAYERS.slice(0, index + 1).flat()),
+}));
+
+module.exports = [
+  { ignores: ['android/', 'ios/', 'build/', 'coverage/', '**/.expo/', 'playwright-report/'] },
+  // The project has no Flow code, and the Flow plugin does not run on ESLint 9.
+  ...reactNativeConfig.filter((config) => !config.plugins?.['ft-flow']),
+  {
+    plugins: { import: importPlugin },
+    settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } } },
+    rules: {
+      curly: ['error', 'all'],
+      'no-nested-ternary': 'error',
+      'no-void': ['error', { allowAsStatement: true }],
+      'react-native/no-inline-styles': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            { target: ['./src', './index.js'], from: ['./dev', './test', './e2e', './scripts'] },
+            {
+              target: toSourcePaths([...LAYERS.flat(), 'navigation', 'App.tsx']),
+              from: './src/native',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['src/**'],
+    rules: { 'no-console': 'error' },
+  },
+  {
+    files: ['src/{services,report,evidence,database,domain}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-native', 'react-native-*', '@react-native*', 'expo*'] },
+      ],
+    },
+  },
+];

@@ -1,0 +1,58 @@
+/** Directories whose tests need React Native. All other tests run on plain Node. */
+const APP_TEST_DIRECTORIES = ['acceptance', 'components', 'native', 'screens'].map(
+  (name) => `<rootDir>/test/${name}/`,
+);
+
+/** Packages that ship only ES modules or untranspiled React Native source. */
+const TRANSPILED_PACKAGE_PREFIXES = [
+  '@dr.pogodin',
+  '@expo',
+  '@kayahr',
+  '@noble',
+  '@peculiar',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'expo',
+  'fontkit',
+  'immer',
+  'micro-',
+  'nanoid',
+  'p-limit',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+  'yocto-queue',
+];
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!(.*/node_modules/)?(${TRANSPILED_PACKAGE_PREFIXES.join('|')}))`,
+  '/node_modules/react-native-reanimated/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/test'],
+      testPathIgnorePatterns: [...APP_TEST_DIRECTORIES, '<rootDir>/test/corpus/'],
+      transform: {
+        '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }],
+      },
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      roots: ['<rootDir>/test'],
+      testMatch: APP_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts?(x)`),
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transformIgnorePatterns,
+    },
+  ],
+};

@@ -1,0 +1,37 @@
+import { describeAddedDate } from './labels';
+import { getMainPhotoSet, getPhotoSet, isAddendum } from './rentalRecord';
+import type { DamageMark, Photo, RentalRecord, StageKind } from './types';
+
+/** Where a mark was first recorded: a stage's main set, or any addendum. */
+export type MarkOrigin = StageKind | 'addendum';
+
+export interface DamageMarkDetail extends DamageMark {
+  origin: MarkOrigin;
+  /** "Marked at pickup", "Marked at return" or "Added" with the date. */
+  originLabel: string;
+  /** The mark's photos, including deleted ones, grouped by the kind of set that holds them. */
+  photos: Record<MarkOrigin, Photo[]>;
+}
+
+export function getDamageMarkDetails(record: RentalRecord, locale?: string): DamageMarkDetail[] {
+  const pickupSetId = getMainPhotoSet(record, 'pickup').id;
+  const returnSetId = getMainPhotoSet(record, 'return').id;
+
+  return record.damageMarks.map((mark) => {
+    const photoSet = getPhotoSet(record, mark.photoSetId);
+    const photos = record.photos.filter((photo) => photo.damageMarkId === mark.id);
+    const addedAt = photos[0]?.savedAt ?? photoSet.createdAt;
+    return {
+      ...mark,
+      origin: isAddendum(photoSet) ? 'addendum' : photoSet.stageKind,
+      originLabel: isAddendum(photoSet)
+        ? describeAddedDate(addedAt, photoSet.utcOffsetMinutes, locale)
+        : `Marked at ${photoSet.stageKind}`,
+      photos: {
+        pickup: photos.filter(({ photoSetId }) => photoSetId === pickupSetId),
+        return: photos.filter(({ photoSetId }) => photoSetId === returnSetId),
+        addendum: photos.filter(({ photoSetId }) => isAddendum(getPhotoSet(record, photoSetId))),
+      },
+    };
+  });
+}

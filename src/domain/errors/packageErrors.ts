@@ -1,0 +1,3 @@
+export const PACKAGE_ERROR_TEXT = {
+  packageForeign: 'This ZIP is not a Scuffproof package.',
+};

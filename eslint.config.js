@@ -58,7 +58,7 @@ module.exports = [
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react', 'react-native', 'react-native-*', '@react-native*', 'expo*'] },
+        { patterns: [{ regex: '^(@?react|expo)' }] },
       ],
     },
   },

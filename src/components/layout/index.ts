@@ -1,0 +1,6 @@
+export * from './Header';
+export * from './Pane';
+export * from './Screen';
+export * from './useDiscardGuard';
+export * from './useDisplayLayout';
+export * from './useMeasuredSize';

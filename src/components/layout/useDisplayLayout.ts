@@ -1,0 +1,41 @@
+import { createContext, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { DisplayGeometry } from '../../platform/views';
+
+const MIN_WIDE_SIDE = 600;
+const MIN_TWO_PANE_WIDTH = 640;
+const LARGE_FONT_SCALE = 1.3;
+
+export interface DisplayLayout extends DisplayGeometry {
+  width: number;
+  height: number;
+  isLandscape: boolean;
+  /** A tablet or an unfolded phone. */
+  isWide: boolean;
+  /** Wide, folded, or a phone in landscape. */
+  hasTwoPanes: boolean;
+  /** Rows that hold several labels should stack. */
+  isTextLarge: boolean;
+}
+
+export const GeometryContext = createContext<DisplayGeometry>({
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  fold: null,
+  fontScale: 1,
+});
+
+export function useDisplayLayout(): DisplayLayout {
+  const { width, height } = useWindowDimensions();
+  const geometry = useContext(GeometryContext);
+  const isWide = Math.min(width, height) >= MIN_WIDE_SIDE || geometry.fold !== null;
+  return {
+    ...geometry,
+    width,
+    height,
+    isLandscape: width > height,
+    isWide,
+    hasTwoPanes: isWide || width >= MIN_TWO_PANE_WIDTH,
+    isTextLarge: geometry.fontScale >= LARGE_FONT_SCALE,
+  };
+}

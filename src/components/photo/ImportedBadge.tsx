@@ -1,0 +1,5 @@
+import { Badge } from '../ui';
+
+export function ImportedBadge() {
+  return <Badge icon="download-outline" label="Imported" tone="info" />;
+}

@@ -1,0 +1,45 @@
+import { createThemedStyles, spacing } from '../../design-system';
+import { joinLabels } from '../../domain/format';
+import { TouchableCard } from './Card';
+import { Icon } from './Icon';
+import { ListRow, type ListRowProps } from './ListRow';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface ChoiceCardProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading'> {
+  /** Shown before the radio mark, such as a price. */
+  value?: string;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function ChoiceCard({ value, isSelected, onPress, ...row }: ChoiceCardProps) {
+  const styles = useStyles();
+  return (
+    <TouchableCard
+      role="radio"
+      aria-label={joinLabels(row.title, row.subtitle, value)}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={isSelected && styles.selected}
+    >
+      <ListRow
+        {...row}
+        trailing={
+          <Row>
+            {value ? <Text variant="cardTitle">{value}</Text> : null}
+            <Icon
+              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+              size="large"
+              color={isSelected ? 'primary' : 'controlBorder'}
+            />
+          </Row>
+        }
+      />
+    </TouchableCard>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  selected: { borderWidth: 2, borderColor: colors.primary, padding: spacing.lg - 1 },
+}));

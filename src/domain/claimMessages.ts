@@ -1,0 +1,101 @@
+import { getClaimPhotos } from './claimPhotos';
+import { type DamageMarkDetail, getDamageMarkDetails } from './damageMarks';
+import { formatCount, formatInstant, formatUtcOffset } from './format';
+import { findTimestamp, getMainPhotoSet, getPhotoSet, isAddendum } from './rentalRecord';
+import {
+  type Instant,
+  type Photo,
+  type Rental,
+  type RentalRecord,
+  STAGE_KINDS,
+  type StageKind,
+} from './types';
+import { type ZoneKey, ZONES } from './zones';
+
+// These drafts state only what was recorded and when. They never say who caused damage, or when.
+
+function describeVehicle({ vehicleLabel, plate, agreementNumber }: Rental): string {
+  const details = [plate, agreementNumber && `agreement ${agreementNumber}`].filter(Boolean);
+  return details.length > 0 ? `${vehicleLabel} (${details.join(', ')})` : vehicleLabel;
+}
+
+function describeTime(instant: Instant, utcOffsetMinutes: number): string {
+  return `${formatInstant(instant, utcOffsetMinutes, 'dateTime')} (${formatUtcOffset(utcOffsetMinutes)})`;
+}
+
+function composeLetter({ company, renterName }: Rental, paragraphs: string[]): string {
+  return [
+    company ? `Hello ${company},` : 'Hello,',
+    ...paragraphs.filter((paragraph) => paragraph !== ''),
+    renterName ? `Kind regards,\n${renterName}` : 'Kind regards',
+  ].join('\n\n');
+}
+
+function getPickupMarks(record: RentalRecord): DamageMarkDetail[] {
+  return getDamageMarkDetails(record).filter(({ origin }) => origin === 'pickup');
+}
+
+function describeStagePhotos(record: RentalRecord, stageKind: StageKind, photos: Photo[]) {
+  const photoSet = getMainPhotoSet(record, stageKind);
+  const photoCount = photos.filter(({ photoSetId }) => photoSetId === photoSet.id).length;
+  const { startedAt, utcOffsetMinutes } = record.stages[stageKind];
+  if (photoCount === 0 || startedAt === null || utcOffsetMinutes === null) {
+    return [];
+  }
+  const date = formatInstant(startedAt, utcOffsetMinutes, 'date');
+  const genTime = findTimestamp(record, photoSet.id)?.genTime;
+  const timestampText = genTime
+    ? `, independently timestamped ${describeTime(genTime, utcOffsetMinutes)}`
+    : '';
+  return [`- ${formatCount(photoCount, 'photo')} from ${stageKind} on ${date}${timestampText}`];
+}
+
+function describeAddedPhotos(record: RentalRecord, photos: Photo[]): string[] {
+  const added = photos.filter(({ photoSetId }) => isAddendum(getPhotoSet(record, photoSetId)));
+  return added.length > 0 ? [`- ${formatCount(added.length, 'photo')} added later`] : [];
+}
+
+function describeZoneMark({ number, isListedOnCheckOutSheet }: DamageMarkDetail): string {
+  const listing = isListedOnCheckOutSheet ? ' It is listed on the check-out sheet.' : '';
+  return `I marked damage there at pickup (damage ${number} in the PDF).${listing}`;
+}
+
+/** The draft that goes with the claim PDF for `zone`. */
+export function createClaimMessage(record: RentalRecord, zone: ZoneKey): string {
+  const photos = getClaimPhotos(record, zone).filter(({ filePath }) => filePath !== null);
+  const zoneLabel = ZONES[zone].label.toLowerCase();
+  return composeLetter(record.rental, [
+    `I am writing about your claim for the ${zoneLabel} of ${describeVehicle(record.rental)}.`,
+    [
+      'The attached PDF shows my photos of that area, each with its time and SHA-256 fingerprint:',
+      ...STAGE_KINDS.flatMap((stageKind) => describeStagePhotos(record, stageKind, photos)),
+      ...describeAddedPhotos(record, photos),
+    ].join('\n'),
+    getPickupMarks(record)
+      .filter((mark) => mark.zone === zone)
+      .map(describeZoneMark)
+      .join('\n'),
+    'Please send me the dated photos, the check-out and check-in reports and the repair invoice ' +
+      'that your claim is based on.',
+  ]);
+}
+
+function describePickupMark(mark: DamageMarkDetail): string {
+  const note = mark.photos.pickup.find((photo) => photo.filePath !== null && photo.note)?.note;
+  const listing = mark.isListedOnCheckOutSheet ? ' (listed on the check-out sheet)' : '';
+  return `${mark.number}. ${ZONES[mark.zone].label}${listing}${note ? `: ${note}` : ''}`;
+}
+
+/** The draft that reports the damage marked at pickup, to send before driving away. */
+export function createPickupMessage(record: RentalRecord): string {
+  const { startedAt, utcOffsetMinutes } = record.stages.pickup;
+  const time =
+    startedAt !== null && utcOffsetMinutes !== null
+      ? ` on ${describeTime(startedAt, utcOffsetMinutes)}`
+      : '';
+  return composeLetter(record.rental, [
+    `When I picked up ${describeVehicle(record.rental)}${time}, I photographed this damage:`,
+    getPickupMarks(record).map(describePickupMark).join('\n'),
+    'Please add it to your record of this rental and confirm by reply. I can send the photos.',
+  ]);
+}

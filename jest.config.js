@@ -14,6 +14,7 @@ const TRANSPILED_PACKAGE_PREFIXES = [
   '@react-navigation',
   '@reduxjs',
   '@shopify',
+  'asn1js',
   'expo',
   'fontkit',
   'immer',
@@ -32,6 +33,15 @@ const transformIgnorePatterns = [
   '/node_modules/@react-native/babel-preset/',
 ];
 
+/** Jest runs CommonJS, so `import()` is compiled to `require`. */
+const babelTransform = [
+  'babel-jest',
+  {
+    caller: { name: 'metro', bundler: 'jest', platform: 'ios' },
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  },
+];
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -40,9 +50,7 @@ module.exports = {
       testEnvironment: 'node',
       roots: ['<rootDir>/test'],
       testPathIgnorePatterns: [...APP_TEST_DIRECTORIES, '<rootDir>/test/corpus/'],
-      transform: {
-        '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }],
-      },
+      transform: { '\\.m?[jt]sx?$': babelTransform },
       transformIgnorePatterns,
     },
     {
@@ -50,6 +58,7 @@ module.exports = {
       preset: 'jest-expo',
       roots: ['<rootDir>/test'],
       testMatch: APP_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts?(x)`),
+      transform: { '\\.[jt]sx?$': babelTransform },
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       transformIgnorePatterns,

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { AppError } from './errors/AppError';
+import { formatNumber } from './format';
+import { MAX_NOTE_LENGTH } from './limits';
+
+/** Counts code points, as SQLite's `length` does, so that an emoji is not counted twice. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Trimmed text of at most `maxLength` characters. NUL is removed, as SQLite would end there. */
+export function defineText(maxLength: number) {
+  return z
+    .string()
+    .overwrite((text) => text.replaceAll('\0', '').trim())
+    .refine((text) => countCharacters(text) <= maxLength, {
+      error: () => `Use at most ${formatNumber(maxLength)} characters.`,
+    });
+}
+
+/** Like `defineText`, but blank text becomes null. */
+export function defineNullableText(maxLength: number) {
+  return defineText(maxLength)
+    .nullable()
+    .transform((text) => text || null);
+}
+
+export const noteSchema = defineNullableText(MAX_NOTE_LENGTH);
+
+/** Parses a service's input. The failure names each invalid field but none of the renter's text. */
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+  errorCode: 'invalidInput' | 'noteTooLong' = 'invalidInput',
+): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (!result.success) {
+    throw new AppError(errorCode, z.prettifyError(result.error));
+  }
+  return result.data;
+}

@@ -1,0 +1,44 @@
+import { eq } from 'drizzle-orm';
+
+import type { PhotoSet, Timestamp } from '../domain/types';
+import type { Transaction } from './database';
+import { getInsertionOrder } from './insertionOrder';
+import { photoSets, stages, timestamps } from './schema';
+
+export interface TimestampTarget {
+  rentalId: string;
+  timestamp: Timestamp;
+  photoSet: PhotoSet;
+}
+
+/** Undefined if the set is unfinished or its rental was deleted. */
+export function findTimestampTarget(
+  tx: Transaction,
+  photoSetId: string,
+): Promise<TimestampTarget | undefined> {
+  return tx
+    .select({ rentalId: stages.rentalId, timestamp: timestamps, photoSet: photoSets })
+    .from(timestamps)
+    .innerJoin(photoSets, eq(photoSets.id, timestamps.photoSetId))
+    .innerJoin(stages, eq(stages.id, timestamps.stageId))
+    .where(eq(timestamps.photoSetId, photoSetId))
+    .get();
+}
+
+/** The sets whose timestamp is pending, oldest first. */
+export async function listPendingPhotoSetIds(tx: Transaction): Promise<string[]> {
+  const rows = await tx
+    .select({ photoSetId: timestamps.photoSetId })
+    .from(timestamps)
+    .where(eq(timestamps.status, 'pending'))
+    .orderBy(getInsertionOrder(timestamps));
+  return rows.map(({ photoSetId }) => photoSetId);
+}
+
+export async function updateTimestampRow(
+  tx: Transaction,
+  timestampId: string,
+  changes: Partial<Timestamp>,
+): Promise<void> {
+  await tx.update(timestamps).set(changes).where(eq(timestamps.id, timestampId));
+}

@@ -1,0 +1,12 @@
+import { CachesDirectoryPath, DocumentDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
+
+export const CACHE_DIRECTORY = CachesDirectoryPath;
+
+// Android's res/xml/data_extraction_rules.xml names the next two directories.
+export const EVIDENCE_DIRECTORY = `${DocumentDirectoryPath}/evidence`;
+export const INSTALLATION_DIRECTORY = `${DocumentDirectoryPath}/installation`;
+
+/** On iOS the flag covers everything below `path`. Android's manifest has the same effect. */
+export function makeDirectoryExcludedFromBackup(path: string): Promise<void> {
+  return mkdir(path, { NSURLIsExcludedFromBackupKey: true });
+}

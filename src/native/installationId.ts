@@ -1,0 +1,27 @@
+import { exists, moveFile, readFile, writeFile } from '@dr.pogodin/react-native-fs';
+import { nanoid } from 'nanoid';
+import pLimit from 'p-limit';
+
+import { INSTALLATION_DIRECTORY, makeDirectoryExcludedFromBackup } from './directories';
+
+const ID_PATH = `${INSTALLATION_DIRECTORY}/id`;
+const PARTIAL_ID_PATH = `${ID_PATH}.partial`;
+
+/** Concurrent first calls must not create two ids. */
+const serialize = pLimit(1);
+
+async function createIdFile(): Promise<void> {
+  await makeDirectoryExcludedFromBackup(INSTALLATION_DIRECTORY);
+  await writeFile(PARTIAL_ID_PATH, nanoid());
+  await moveFile(PARTIAL_ID_PATH, ID_PATH);
+}
+
+/** A read error rejects and never replaces the id, since a new id would forfeit the credits. */
+export function getInstallationId(): Promise<string> {
+  return serialize(async () => {
+    if (!(await exists(ID_PATH))) {
+      await createIdFile();
+    }
+    return readFile(ID_PATH);
+  });
+}

@@ -1,0 +1,27 @@
+import type { ServiceContext } from '../context';
+import { createId } from '../createId';
+import { getTemporaryRoot } from '../paths';
+
+export interface PackageFile {
+  /** The app's own copy of the ZIP that the renter chose. */
+  zipPath: string;
+}
+
+/** Opens the file picker, and resolves to null if the renter cancels it. */
+export async function pickPackage(context: ServiceContext): Promise<PackageFile | null> {
+  const { files, filePicker } = context.platform;
+  const pickedPath = await filePicker.pickZip();
+  if (pickedPath === null) {
+    return null;
+  }
+  // Launch recovery empties this directory, so the copy does not outlive a killed process.
+  const zipPath = `${getTemporaryRoot(context)}/${createId()}.zip`;
+  await files.makeDirectory(getTemporaryRoot(context));
+  await files.moveFile(pickedPath, zipPath);
+  return { zipPath };
+}
+
+/** Removes the copy that `pickPackage` made. */
+export function discardPackage(context: ServiceContext, { zipPath }: PackageFile): Promise<void> {
+  return context.platform.files.remove(zipPath);
+}

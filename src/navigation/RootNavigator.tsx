@@ -1,0 +1,31 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useTheme } from '../design-system';
+import { CaptureScreen } from '../screens/Capture/CaptureScreen';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { RentalFormScreen } from '../screens/RentalForm/RentalFormScreen';
+import { StageFormScreen } from '../screens/StageForm/StageFormScreen';
+import { TimelineScreen } from '../screens/Timeline/TimelineScreen';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  const { colorScheme, colors } = useTheme();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="RentalForm" component={RentalFormScreen} />
+        <Stack.Screen name="Capture" component={CaptureScreen} />
+        <Stack.Screen name="StageForm" component={StageFormScreen} />
+        <Stack.Screen name="Timeline" component={TimelineScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

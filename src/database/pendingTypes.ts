@@ -1,5 +1,5 @@
-import type { PhotoTarget } from '../domain/photoTarget';
-import type { Photo, StageKind } from '../domain/types';
+import type { PhotoDestination } from '../domain/photoTarget';
+import type { Photo } from '../domain/types';
 
 /** A path that stays valid when the app's directories move, unless `root` is `absolute`. */
 export interface StoredPath {
@@ -28,11 +28,8 @@ export type PhotoDraft = Pick<
 >;
 
 /** Everything that launch recovery needs to complete an interrupted save. */
-export interface PendingSave {
+export interface PendingSave extends PhotoDestination {
   photoId: string;
-  rentalId: string;
-  stageKind: StageKind;
-  target: PhotoTarget;
   /** The camera's or the picker's copy. */
   sourcePath: StoredPath;
   draft: PhotoDraft;

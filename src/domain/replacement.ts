@@ -16,3 +16,8 @@ export function getNextReplacedAt(slotPhotos: Photo[], now: Date): Instant {
   const lowerBoundsMs = slotPhotos.map((photo) => getReplacedAtMs(photo) + 1);
   return new Date(Math.max(now.getTime(), ...lowerBoundsMs)).toISOString();
 }
+
+/** The photo that fills a single-photo slot, given all of that slot's photos. */
+export function findCurrentPhoto(slotPhotos: Photo[]): Photo | undefined {
+  return slotPhotos.find(({ replacedAt }) => replacedAt === null);
+}

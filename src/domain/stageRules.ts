@@ -1,0 +1,28 @@
+import { AppError } from './errors/AppError';
+import { isMultiPhotoSlot, type SlotKey } from './slots';
+import type { PhotoSet, Stage, StageKind } from './types';
+
+type SlotProgress = Pick<PhotoSet, 'skippedSlotKeys' | 'lastSlotKey'>;
+
+/** Return cannot start until pickup is finished. */
+export function assertStageAvailable(stages: Record<StageKind, Stage>, stageKind: StageKind): void {
+  if (stageKind === 'return' && stages.pickup.status !== 'finished') {
+    throw new AppError('returnBlocked', `Pickup status is ${stages.pickup.status}`);
+  }
+}
+
+/** The set's progress after `slotKey` is taken or skipped. Damage and paperwork are not in the lap. */
+export function advanceSlotProgress(
+  { skippedSlotKeys, lastSlotKey }: SlotProgress,
+  slotKey: SlotKey,
+  outcome: 'taken' | 'skipped',
+): SlotProgress {
+  if (isMultiPhotoSlot(slotKey)) {
+    return { skippedSlotKeys, lastSlotKey };
+  }
+  const otherSlotKeys = skippedSlotKeys.filter((skippedKey) => skippedKey !== slotKey);
+  return {
+    skippedSlotKeys: outcome === 'skipped' ? [...otherSlotKeys, slotKey] : otherSlotKeys,
+    lastSlotKey: slotKey,
+  };
+}

@@ -1,0 +1,38 @@
+import { listPendingSaves } from '../../database/pendingSaveQueries';
+import type { PendingSave } from '../../database/pendingTypes';
+import { type ErrorCode, toFailure } from '../../domain/errors/AppError';
+import type { ServiceContext } from '../context';
+import { resolveStoredPath } from '../paths';
+import { completePendingSave, discardSource } from './pendingSaves';
+import { checkDestination } from './photoRules';
+
+/** Failures that no later launch can overcome. After any other, the save stays pending. */
+const PERMANENT_ERROR_CODES: ErrorCode[] = ['photoFileMissing', 'damageMarkNotFound'];
+
+/** Whether the renter took the shot again after this save failed. */
+async function hasLaterRetake(context: ServiceContext, save: PendingSave): Promise<boolean> {
+  const { replaceablePhoto } = await context.database.read((tx) => checkDestination(tx, save));
+  return replaceablePhoto !== undefined && replaceablePhoto.savedAt > save.draft.savedAt;
+}
+
+async function recoverPendingSave(context: ServiceContext, save: PendingSave): Promise<void> {
+  try {
+    if (!(await hasLaterRetake(context, save))) {
+      await completePendingSave(context, save);
+      return;
+    }
+  } catch (error) {
+    if (!PERMANENT_ERROR_CODES.includes(toFailure(error).code)) {
+      throw error;
+    }
+  }
+  await discardSource(context, resolveStoredPath(context, save.sourcePath));
+}
+
+/** Completes the saves that a process death or a failure left pending, oldest first. */
+export async function recoverPendingSaves(context: ServiceContext): Promise<void> {
+  const saves = await context.database.read(listPendingSaves);
+  await Promise.allSettled(
+    saves.map((save) => context.photoQueue(() => recoverPendingSave(context, save))),
+  );
+}

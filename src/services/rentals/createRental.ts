@@ -1,0 +1,64 @@
+import { hasLifetimeAccess } from '../../database/rentalQueries';
+import { insertRentalRecord } from '../../database/rentalRecordQueries';
+import { type RentalFieldsInput, rentalFieldsSchema } from '../../domain/rentalFields';
+import { parseInput } from '../../domain/textFields';
+import type { Stage, StageKind } from '../../domain/types';
+import type { ServiceContext } from '../context';
+import { createId } from '../createId';
+import { createPhotoSet } from '../stages/createPhotoSet';
+import { getDeviceTime } from '../timeline';
+
+function createStage(rentalId: string, kind: StageKind): Stage {
+  return {
+    id: createId(),
+    rentalId,
+    kind,
+    status: 'notStarted',
+    startedAt: null,
+    finishedAt: null,
+    utcOffsetMinutes: null,
+    manifestHash: null,
+    note: null,
+    odometerReading: null,
+    energyLevelPercent: null,
+    handoverMethod: null,
+  };
+}
+
+export async function createRental(
+  context: ServiceContext,
+  input: RentalFieldsInput,
+): Promise<{ rentalId: string }> {
+  const fields = parseInput(rentalFieldsSchema, input);
+  const rentalId = createId();
+  const time = getDeviceTime(context);
+  const stages = {
+    pickup: createStage(rentalId, 'pickup'),
+    return: createStage(rentalId, 'return'),
+  };
+
+  await context.database.transaction(async (tx) => {
+    const isUnlocked = await hasLifetimeAccess(tx);
+    await insertRentalRecord(tx, {
+      rental: {
+        ...fields,
+        id: rentalId,
+        odometerUnit: 'km',
+        unlocked: isUnlocked,
+        unlockedBy: isUnlocked ? 'lifetime' : null,
+        restoredAt: null,
+        createdAt: time.at,
+        updatedAt: time.at,
+      },
+      stages,
+      photoSets: [createPhotoSet(stages.pickup, 0, time), createPhotoSet(stages.return, 0, time)],
+      photos: [],
+      replacedPhotos: [],
+      damageMarks: [],
+      timestamps: [],
+      events: [],
+      exports: [],
+    });
+  });
+  return { rentalId };
+}

@@ -1,0 +1,35 @@
+import type { Transaction } from '../../database/database';
+import { getLatestPhotoSet, insertPhotoSet, updateStageRow } from '../../database/stageQueries';
+import { describePhotoSet } from '../../domain/labels';
+import type { PhotoSet, Stage } from '../../domain/types';
+import type { ServiceContext } from '../context';
+import { type DeviceTime, recordTimelineEvent } from '../timeline';
+import { createPhotoSet } from './createPhotoSet';
+
+/** Returns the set for a new photo, after starting the stage or an addendum if that is needed. */
+export async function openPhotoSet(
+  context: ServiceContext,
+  tx: Transaction,
+  stage: Stage,
+  time: DeviceTime,
+): Promise<PhotoSet> {
+  const { rentalId } = stage;
+  if (stage.status === 'notStarted') {
+    await updateStageRow(tx, stage.id, {
+      status: 'inProgress',
+      startedAt: time.at,
+      utcOffsetMinutes: time.utcOffsetMinutes,
+    });
+    await recordTimelineEvent(context, tx, { rentalId, type: `${stage.kind}Started`, time });
+  }
+
+  const latestSet = await getLatestPhotoSet(tx, stage.id);
+  if (latestSet.finishedAt === null) {
+    return latestSet;
+  }
+  const addendum = createPhotoSet(stage, latestSet.addendumNumber + 1, time);
+  await insertPhotoSet(tx, addendum);
+  const detail = describePhotoSet(addendum);
+  await recordTimelineEvent(context, tx, { rentalId, type: 'addendumAdded', detail, time });
+  return addendum;
+}

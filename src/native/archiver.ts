@@ -22,7 +22,10 @@ export const archiver: Archiver = {
     }));
   },
 
-  async extractZip(zipPath, outputDirectory) {
-    await translateStorageErrors(() => unzip(zipPath, outputDirectory));
+  async extractZip(zipPath, outputDirectory, entryPaths) {
+    // The library rejects an empty selection.
+    if (entryPaths?.length !== 0) {
+      await translateStorageErrors(() => unzip(zipPath, outputDirectory, { entries: entryPaths }));
+    }
   },
 };

@@ -7,6 +7,10 @@ import { HomeScreen } from '../screens/Home/HomeScreen';
 import { RentalFormScreen } from '../screens/RentalForm/RentalFormScreen';
 import { StageFormScreen } from '../screens/StageForm/StageFormScreen';
 import { TimelineScreen } from '../screens/Timeline/TimelineScreen';
+import { RentalDetailScreen } from '../screens/RentalDetail/RentalDetailScreen';
+import { PurchaseScreen } from '../screens/Purchase/PurchaseScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -25,6 +29,10 @@ export function RootNavigator() {
         <Stack.Screen name="Capture" component={CaptureScreen} />
         <Stack.Screen name="StageForm" component={StageFormScreen} />
         <Stack.Screen name="Timeline" component={TimelineScreen} />
+        <Stack.Screen name="RentalDetail" component={RentalDetailScreen} />
+        <Stack.Screen name="Purchase" component={PurchaseScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -53,7 +53,8 @@ export interface Archiver {
   createZip(sourceDirectory: string, zipPath: string, signal?: AbortSignal): Promise<void>;
   /** Reads only the central directory. Rejects if the file is not a ZIP. */
   listEntries(zipPath: string): Promise<ArchiveEntry[]>;
-  extractZip(zipPath: string, outputDirectory: string): Promise<void>;
+  /** Extracts every entry, or only the files in `entryPaths`, as `listEntries` names them. */
+  extractZip(zipPath: string, outputDirectory: string, entryPaths?: string[]): Promise<void>;
 }
 
 export interface ResizeOptions {

@@ -10,6 +10,9 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+/** The tags to invalidate after a purchase. Lifetime access unlocks every rental. */
+export const ENTITLEMENT_TAGS = ['Entitlement', 'Rental', 'RentalList'] as const;
+
 /** The tags to invalidate after any change to the rental with `rentalId`. */
 export function getRentalTags(rentalId: string) {
   return [{ type: 'Rental', id: rentalId }, 'RentalList'] as const;

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { formatNumber } from '../../domain/format';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
+import { countCharacters } from '../../domain/textFields';
 import type { QueryError } from '../../redux/errors';
 import { Button } from './Button';
 import { DiscardSheet } from './ConfirmSheet';
@@ -25,8 +26,9 @@ export function NoteSheet({ initialNote, mutation, onSave, onClose, ...props }: 
   const [note, setNote] = useState(initialNote ?? '');
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isEdited = note !== (initialNote ?? '');
-  const isTooLong = note.length > MAX_NOTE_LENGTH;
-  const lengthText = `${formatNumber(note.length)} of ${formatNumber(MAX_NOTE_LENGTH)} characters`;
+  const characterCount = countCharacters(note);
+  const isTooLong = characterCount > MAX_NOTE_LENGTH;
+  const lengthText = `${formatNumber(characterCount)} of ${formatNumber(MAX_NOTE_LENGTH)} characters`;
 
   return (
     <Sheet

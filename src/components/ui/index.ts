@@ -4,6 +4,7 @@ export * from './Card';
 export * from './ChoiceCard';
 export * from './ConfirmSheet';
 export * from './Field';
+export * from './FormTextField';
 export * from './GradientFill';
 export * from './Icon';
 export * from './IconButton';

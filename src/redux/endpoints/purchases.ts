@@ -1,0 +1,42 @@
+import type { Entitlement, ProductId } from '../../domain/types';
+import type { StoreProduct } from '../../platform/billing';
+import { getEntitlement } from '../../services/purchases/getEntitlement';
+import {
+  type BuyOutcome,
+  buyProduct,
+  listProducts,
+  restoreLifetime,
+  type RestoreOutcome,
+} from '../../services/purchases/storeActions';
+import { unlockRental } from '../../services/purchases/unlockRental';
+import { api, callService, ENTITLEMENT_TAGS } from '../api';
+
+const purchaseApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getEntitlement: build.query<Entitlement, void>({
+      queryFn: callService(getEntitlement),
+      providesTags: ['Entitlement'],
+    }),
+    listProducts: build.query<StoreProduct[], void>({ queryFn: callService(listProducts) }),
+    buyProduct: build.mutation<BuyOutcome, ProductId>({
+      queryFn: callService(buyProduct),
+      invalidatesTags: ENTITLEMENT_TAGS,
+    }),
+    restoreLifetime: build.mutation<RestoreOutcome, void>({
+      queryFn: callService(restoreLifetime),
+      invalidatesTags: ENTITLEMENT_TAGS,
+    }),
+    unlockRental: build.mutation<void, { rentalId: string }>({
+      queryFn: callService(unlockRental),
+      invalidatesTags: ENTITLEMENT_TAGS,
+    }),
+  }),
+});
+
+export const {
+  useGetEntitlementQuery,
+  useListProductsQuery,
+  useBuyProductMutation,
+  useRestoreLifetimeMutation,
+  useUnlockRentalMutation,
+} = purchaseApi;

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { HeaderSurface, useDisplayLayout } from '../../../components/layout';
+import { Icon, IconButton, Row, Stack, Text, Touchable } from '../../../components/ui';
+import { sizes, spacing } from '../../../design-system';
+import { describeEntitlement } from '../../../domain/entitlement';
+import { joinLabels } from '../../../domain/format';
+import { useGetEntitlementQuery } from '../../../redux/endpoints/purchases';
+import { useStyles } from '../styles';
+
+const MAX_INLINE_ENTRY_WIDTH = 320;
+
+export function HomeHeader() {
+  const navigation = useNavigation();
+  const { hasTwoPanes, isTextLarge, fold, width, insets } = useDisplayLayout();
+  const trailingStart = fold?.posture === 'book' ? fold.start + fold.size : width / 2;
+  const inlineEntryWidth = Math.min(
+    MAX_INLINE_ENTRY_WIDTH,
+    width - trailingStart - insets.right - sizes.touchTarget - spacing.xxxl - spacing.sm,
+  );
+
+  return (
+    <HeaderSurface hasRoundedFoot>
+      <Stack gap="md">
+        <Row gap="md">
+          <Stack isFlexible>
+            <Text
+              role="heading"
+              variant={isTextLarge ? 'cardTitle' : 'title'}
+              color="onDark"
+              numberOfLines={1}
+            >
+              Scuffproof
+            </Text>
+            {!isTextLarge && (
+              <Text variant="secondary" color="onDarkSecondary">
+                Your photos stay on this phone
+              </Text>
+            )}
+          </Stack>
+          {hasTwoPanes && (
+            <View style={{ width: inlineEntryWidth }}>
+              <PurchaseEntry />
+            </View>
+          )}
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </Row>
+        {!hasTwoPanes && <PurchaseEntry />}
+      </Stack>
+    </HeaderSurface>
+  );
+}
+
+function PurchaseEntry() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { data: entitlement } = useGetEntitlementQuery();
+  const status = entitlement && describeEntitlement(entitlement);
+  return (
+    <Touchable
+      aria-label={joinLabels('Purchase options', status)}
+      onPress={() => navigation.navigate('Purchase', {})}
+      style={styles.purchaseEntry}
+    >
+      <Icon name={entitlement?.lifetime ? 'infinite' : 'ticket-outline'} color="onDarkAccent" />
+      <Row isFlexible isSpread isWrapping style={styles.purchaseLabels}>
+        <Text variant="secondaryStrong" color="onDark">
+          Purchase options
+        </Text>
+        <Text variant="secondary" color="onDark">
+          {status}
+        </Text>
+      </Row>
+      <Icon name="chevron-forward" size="small" color="onDark" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,68 @@
+import { ExportSheets, useExportFlow } from '../../components/export';
+import { Header, Screen, useDisplayLayout } from '../../components/layout';
+import { RentalLoader } from '../../components/rental/RentalLoader';
+import { IconButton } from '../../components/ui';
+import { joinLabels } from '../../domain/format';
+import type { RentalRecord } from '../../domain/types';
+import type { ScreenProps } from '../../navigation/routes';
+import { DamageMapCard } from './components/DamageMapCard';
+import { DetailSheets } from './components/DetailSheets';
+import { NextStepButton } from './components/NextStepButton';
+import { StageList } from './components/StageList';
+import { ToolTiles } from './components/ToolTiles';
+import { WidePanes } from './components/WidePanes';
+import { useRentalDetailScreen } from './useRentalDetailScreen';
+
+type RentalDetailProps = ScreenProps<'RentalDetail'>;
+
+export function RentalDetailScreen(props: RentalDetailProps) {
+  return (
+    <RentalLoader rentalId={props.route.params.rentalId} title="Rental">
+      {(record) => <RentalDetailView record={record} {...props} />}
+    </RentalLoader>
+  );
+}
+
+function RentalDetailView({ record, ...props }: RentalDetailProps & { record: RentalRecord }) {
+  const detail = useRentalDetailScreen(record, props);
+  const exportFlow = useExportFlow(record);
+  const { isWide, fold } = useDisplayLayout();
+  const { vehicleLabel, plate, pickupPlace, company } = record.rental;
+
+  const header = (
+    <Header
+      title={vehicleLabel}
+      subtitle={joinLabels(plate, pickupPlace ?? company)}
+      action={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="More options"
+          onPress={() => detail.openSheet({ kind: 'menu' })}
+        />
+      }
+    />
+  );
+
+  return (
+    <>
+      {isWide && fold?.posture !== 'tabletop' ? (
+        <WidePanes header={header} detail={detail} exportFlow={exportFlow} />
+      ) : (
+        <Screen
+          header={header}
+          secondary={
+            <>
+              <ToolTiles detail={detail} hasExportTile />
+              <DamageMapCard detail={detail} />
+            </>
+          }
+          footer={<NextStepButton detail={detail} />}
+        >
+          <StageList detail={detail} />
+        </Screen>
+      )}
+      <DetailSheets detail={detail} />
+      <ExportSheets flow={exportFlow} />
+    </>
+  );
+}

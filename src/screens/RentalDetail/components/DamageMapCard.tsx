@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+
+import { Button, Card, Divider, Row, Text } from '../../../components/ui';
+import { MarkLegend } from '../../../components/vehicle/MarkLegend';
+import { VehicleDiagram } from '../../../components/vehicle/VehicleDiagram';
+import { getDamageMarkDetails } from '../../../domain/damageMarks';
+import { formatCount } from '../../../domain/format';
+import { useStyles } from '../styles';
+import type { RentalDetail } from '../useRentalDetailScreen';
+import { MarkRow } from './MarkRow';
+
+interface DamageMapCardProps {
+  detail: RentalDetail;
+  /** True if the card has a pane and a section title of its own. */
+  isPane?: boolean;
+}
+
+export function DamageMapCard({ detail, isPane }: DamageMapCardProps) {
+  const styles = useStyles();
+  const marks = getDamageMarkDetails(detail.record);
+  const origins = [...new Set(marks.map(({ origin }) => origin))];
+
+  return (
+    <Card style={isPane && styles.tallMapCard}>
+      {!isPane && (
+        <Row isSpread isWrapping>
+          <Text role="heading" variant="cardTitle">
+            Damage map
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {marks.length > 0 ? formatCount(marks.length, 'mark') : 'No marks'}
+          </Text>
+        </Row>
+      )}
+      <View style={styles.diagram}>
+        <VehicleDiagram
+          marks={marks}
+          orientation={isPane ? 'vertical' : 'horizontal'}
+          onZonePress={(zone) => detail.openSheet({ kind: 'zone', zone })}
+        />
+      </View>
+      {marks.length > 0 ? (
+        <>
+          <MarkLegend origins={origins} />
+          <Divider />
+          {marks.map((mark) => (
+            <MarkRow key={mark.id} detail={detail} mark={mark} />
+          ))}
+        </>
+      ) : (
+        <Text variant="secondary" color="textSecondary" isCentered>
+          Seen a scratch or a dent? Tap where it is.
+        </Text>
+      )}
+      <Button
+        label="Mark damage"
+        icon="add"
+        variant="secondary"
+        onPress={() => detail.openSheet({ kind: 'zonePicker' })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { createThemedStyles, radii, sizes, spacing } from '../../design-system';
+
+export const useStyles = createThemedStyles((colors) => ({
+  wideScreen: { flex: 1, backgroundColor: colors.background },
+  wideRow: { flex: 1, flexDirection: 'row' },
+  sidePane: { flex: 5 },
+  mapPane: { flex: 4, marginHorizontal: -spacing.sm },
+
+  stageHeading: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  stageTitle: { flexShrink: 1 },
+  stripCell: { flex: 1, height: 56, borderRadius: radii.thumbnail },
+  stripCount: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.softFill },
+  stageLinks: { marginBottom: -spacing.sm, marginTop: -spacing.xs, rowGap: 0 },
+  link: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    minWidth: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+
+  compactCard: { paddingVertical: spacing.md },
+
+  tallMapCard: { flexGrow: 1 },
+  diagram: { flexGrow: 1, justifyContent: 'center' },
+}));

@@ -1,0 +1,79 @@
+import { Header, Screen } from '../../components/layout';
+import { RentalLoader } from '../../components/rental/RentalLoader';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  ErrorNotice,
+  FormTextField,
+  SectionTitle,
+} from '../../components/ui';
+import { formatNumber } from '../../domain/format';
+import { STAGE_LABELS } from '../../domain/labels';
+import type { RentalRecord, StageKind } from '../../domain/types';
+import type { ScreenProps } from '../../navigation/routes';
+import { ReadingFields } from './components/ReadingFields';
+import { useStageFormScreen } from './useStageFormScreen';
+
+export function StageFormScreen({ route }: ScreenProps<'StageForm'>) {
+  const { rentalId, stageKind } = route.params;
+  const title = `${STAGE_LABELS[stageKind]} details`;
+  return (
+    <RentalLoader rentalId={rentalId} title={title}>
+      {(record) => <StageFormView record={record} stageKind={stageKind} title={title} />}
+    </RentalLoader>
+  );
+}
+
+interface StageFormViewProps {
+  record: RentalRecord;
+  stageKind: StageKind;
+  title: string;
+}
+
+function StageFormView({ record, stageKind, title }: StageFormViewProps) {
+  const { form, mutation, submit, saveFields, queriedReadings, dismissQuery, discardSheet } =
+    useStageFormScreen(record, stageKind);
+
+  return (
+    <>
+      <Screen
+        header={<Header title={title} subtitle={record.rental.vehicleLabel} />}
+        secondary={
+          <>
+            <SectionTitle title="Anything else" />
+            <Card>
+              <FormTextField
+                control={form.control}
+                name="note"
+                label="Note"
+                placeholder="For example, the car was wet and the garage was dark"
+                hint="Printed on the report."
+                multiline
+              />
+            </Card>
+          </>
+        }
+        footer={
+          <>
+            <ErrorNotice error={mutation.error} />
+            <Button label="Save details" isBusy={mutation.isLoading} onPress={submit} />
+          </>
+        }
+      >
+        <ReadingFields form={form} record={record} stageKind={stageKind} />
+      </Screen>
+      {queriedReadings && (
+        <ConfirmSheet
+          title="Check the odometer"
+          message={`The return reading (${formatNumber(queriedReadings.return)}) is lower than the pickup reading (${formatNumber(queriedReadings.pickup)}). One of them may be mistyped.`}
+          confirmLabel="Save anyway"
+          cancelLabel="Correct it"
+          onConfirm={() => saveFields(queriedReadings.fields)}
+          onClose={dismissQuery}
+        />
+      )}
+      {discardSheet}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { Platform } from 'react-native';
+import { Path, Text, type TextProps } from 'react-native-svg';
+
+import { useDiagramColors } from '../../design-system/diagramColors';
+import type { MarkOrigin } from '../../domain/damageMarks';
+import { getMarkFontSize, getMarkPath } from '../../domain/vehicleGeometry';
+import type { Point } from '../../domain/vehiclePaths';
+
+/** From the middle of a capital letter to its baseline, as a share of the font size. */
+const BASELINE_OFFSET = 0.36;
+/** SVG text defaults to the system font on a phone, but to a serif font in a browser. */
+const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
+
+type CenteredTextProps = TextProps & Point & { fontSize: number };
+
+/** Bold SVG text whose centre is at `x`, `y`. */
+export function CenteredText({ y, ...props }: CenteredTextProps) {
+  return (
+    <Text
+      y={y + props.fontSize * BASELINE_OFFSET}
+      textAnchor="middle"
+      fontFamily={FONT_FAMILY}
+      fontWeight="700"
+      {...props}
+    />
+  );
+}
+
+interface MarkSymbolProps extends Point {
+  origin: MarkOrigin;
+  radius: number;
+  number?: number;
+}
+
+/** A damage mark, for use inside an `<Svg>`. */
+export function MarkSymbol({ origin, radius, number, x, y }: MarkSymbolProps) {
+  const { fill, border, text } = useDiagramColors().marks[origin];
+  return (
+    <>
+      <Path
+        d={getMarkPath(origin, { x, y }, radius)}
+        fill={fill}
+        stroke={border}
+        strokeWidth={radius / 8}
+        strokeLinejoin="round"
+      />
+      {number !== undefined && (
+        <CenteredText x={x} y={y} fontSize={getMarkFontSize(number, radius)} fill={text}>
+          {String(number)}
+        </CenteredText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { G } from 'react-native-svg';
+
+import { fitSize } from '../../domain/photoGeometry';
+import { ZONE_SHAPES } from '../../domain/vehicleGeometry';
+import { ZONE_KEYS, type ZoneKey } from '../../domain/zones';
+import { useMeasuredSize } from '../layout/useMeasuredSize';
+import { CarLayer, LabelLayer, MarkLayer, ZoneHighlight } from './DiagramLayers';
+import {
+  type DiagramOrientation,
+  getOrientationTransform,
+  getOrientedSize,
+  orientRectangle,
+} from './diagramOrientation';
+import { describeZone, type DiagramMark } from './zoneLabels';
+
+interface VehicleDiagramProps {
+  marks: DiagramMark[];
+  orientation: DiagramOrientation;
+  selectedZone?: ZoneKey | null;
+  /** Without it the diagram is a picture only. */
+  onZonePress?(zone: ZoneKey): void;
+}
+
+function getTouchTargetStyle(zone: ZoneKey, orientation: DiagramOrientation): ViewStyle {
+  const size = getOrientedSize(orientation);
+  const area = orientRectangle(ZONE_SHAPES[zone].area, orientation);
+  return {
+    position: 'absolute',
+    left: `${(area.x / size.width) * 100}%`,
+    top: `${(area.y / size.height) * 100}%`,
+    width: `${(area.width / size.width) * 100}%`,
+    height: `${(area.height / size.height) * 100}%`,
+  };
+}
+
+/** The damage map. It takes its parent's width, and shrinks if the parent limits its height. */
+export function VehicleDiagram(props: VehicleDiagramProps) {
+  const { marks, orientation, selectedZone, onZonePress } = props;
+  const { size: bounds, onLayout } = useMeasuredSize();
+  const [pressedZone, setPressedZone] = useState<ZoneKey | null>(null);
+  const size = getOrientedSize(orientation);
+  const highlightedZone = pressedZone ?? selectedZone;
+  const markedZones = ZONE_KEYS.filter((zone) => marks.some((mark) => mark.zone === zone));
+
+  return (
+    <View onLayout={onLayout} style={[styles.bounds, { aspectRatio: size.width / size.height }]}>
+      <View style={[styles.diagram, fitSize(size, bounds)]}>
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${size.width} ${size.height}`}>
+            <G transform={getOrientationTransform(orientation)}>
+              <CarLayer />
+              {markedZones.map((zone) => (
+                <ZoneHighlight key={zone} zone={zone} />
+              ))}
+              {highlightedZone && <ZoneHighlight zone={highlightedZone} isSelected />}
+            </G>
+            <LabelLayer orientation={orientation} />
+            <MarkLayer marks={marks} orientation={orientation} />
+          </Svg>
+        </View>
+        {onZonePress &&
+          ZONE_KEYS.map((zone) => (
+            <Pressable
+              key={zone}
+              role="button"
+              aria-label={describeZone(zone, marks)}
+              onPress={() => onZonePress(zone)}
+              onPressIn={() => setPressedZone(zone)}
+              onPressOut={() => setPressedZone(null)}
+              style={getTouchTargetStyle(zone, orientation)}
+            />
+          ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bounds: {
+    width: '100%',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  diagram: { position: 'absolute' },
+});

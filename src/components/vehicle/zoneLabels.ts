@@ -1,0 +1,20 @@
+import type { DamageMarkDetail } from '../../domain/damageMarks';
+import { type ZoneKey, ZONES } from '../../domain/zones';
+
+/** What the diagram needs to know about a damage mark. */
+export type DiagramMark = Pick<DamageMarkDetail, 'id' | 'number' | 'zone' | 'origin'>;
+
+/** For example "2 marks", or undefined if `zone` has none. */
+export function describeMarkCount(zone: ZoneKey, marks: DiagramMark[]): string | undefined {
+  const markCount = marks.filter((mark) => mark.zone === zone).length;
+  if (markCount === 0) {
+    return undefined;
+  }
+  return markCount === 1 ? '1 mark' : `${markCount} marks`;
+}
+
+/** For example "Bonnet" or "Bonnet, 2 marks". */
+export function describeZone(zone: ZoneKey, marks: DiagramMark[]): string {
+  const markCountLabel = describeMarkCount(zone, marks);
+  return markCountLabel ? `${ZONES[zone].label}, ${markCountLabel}` : ZONES[zone].label;
+}

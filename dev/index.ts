@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+
+import { PreviewApp } from './browser/PreviewApp';
+import { hasSimulatedDisplay } from './browser/launchOptions';
+import { Shell } from './shell/Shell';
+
+const isPhoneViewport = window.matchMedia('(max-width: 600px), (max-height: 500px)').matches;
+
+registerRootComponent(hasSimulatedDisplay || isPhoneViewport ? PreviewApp : Shell);

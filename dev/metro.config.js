@@ -1,0 +1,12 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const tsx = require('tsx/cjs/api');
+
+const { addPreviewRoutes } = tsx.require('./server/previewRoutes.ts', module.filename);
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.assetExts.push('wasm');
+config.server.enhanceMiddleware = addPreviewRoutes;
+
+module.exports = config;

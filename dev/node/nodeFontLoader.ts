@@ -1,0 +1,21 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { FontLoader, FontName } from '../../src/platform/fonts';
+
+const FONT_DIRECTORY = join(__dirname, '../../node_modules/@expo-google-fonts');
+
+export const FONT_FILES: Record<FontName, string> = {
+  sans: 'noto-sans/400Regular/NotoSans_400Regular.ttf',
+  sansBold: 'noto-sans/700Bold/NotoSans_700Bold.ttf',
+  arabic: 'noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf',
+  hebrew: 'noto-sans-hebrew/400Regular/NotoSansHebrew_400Regular.ttf',
+  thai: 'noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf',
+  chinese: 'noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
+  korean: 'noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf',
+  emoji: 'noto-emoji/400Regular/NotoEmoji_400Regular.ttf',
+};
+
+export const nodeFontLoader: FontLoader = {
+  loadFont: async (name) => new Uint8Array(await readFile(join(FONT_DIRECTORY, FONT_FILES[name]))),
+};

@@ -1,0 +1,51 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, readdir, readFile, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+
+import type { SampleSetName } from '../shared/previewProtocol';
+
+const REPOSITORY_DIRECTORY = join(__dirname, '../..');
+
+/** An edit below one of these makes the cached archives stale. */
+const SOURCE_DIRECTORIES = ['src/database', 'dev/scenes', 'dev/samples'];
+
+const cachedArchives = new Map<SampleSetName, { editTimeMs: number; bytes: Promise<Uint8Array> }>();
+
+async function getLastEditTimeMs(relativeDirectory: string): Promise<number> {
+  const directory = join(REPOSITORY_DIRECTORY, relativeDirectory);
+  const paths = await readdir(directory, { recursive: true });
+  const allStats = await Promise.all(paths.map((path) => stat(join(directory, path))));
+  return Math.max(...allStats.map((stats) => stats.mtimeMs));
+}
+
+/** A child process loads the current source, which this long-lived process would cache. */
+async function buildArchive(name: SampleSetName): Promise<Uint8Array> {
+  const directory = await mkdtemp(join(tmpdir(), 'scuffproof-samples-'));
+  const zipPath = join(directory, 'device.zip');
+  const script = join(__dirname, 'writeSampleArchive.ts');
+  try {
+    await promisify(execFile)(
+      process.execPath,
+      ['--import', 'tsx', script, name, join(directory, 'device'), zipPath],
+      { cwd: REPOSITORY_DIRECTORY },
+    );
+    return await readFile(zipPath);
+  } finally {
+    await rm(directory, { recursive: true, force: true });
+  }
+}
+
+/** A ZIP of a simulated device that holds the sample set `name`. */
+export async function getSampleArchive(name: SampleSetName): Promise<Uint8Array> {
+  const editTimeMs = Math.max(...(await Promise.all(SOURCE_DIRECTORIES.map(getLastEditTimeMs))));
+  const cachedArchive = cachedArchives.get(name);
+  if (cachedArchive?.editTimeMs === editTimeMs) {
+    return cachedArchive.bytes;
+  }
+  const bytes = buildArchive(name);
+  cachedArchives.set(name, { editTimeMs, bytes });
+  bytes.catch(() => cachedArchives.delete(name));
+  return bytes;
+}

@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../support/renderApp';
+
+describe('a fresh install', () => {
+  test('shows the empty state on Home', async () => {
+    await renderApp();
+
+    expect(await screen.findByText('Add your first rental')).toBeOnTheScreen();
+  });
+
+  test('shows 0 credits under Purchase options', async () => {
+    await renderApp();
+
+    expect(
+      await screen.findByRole('button', { name: /Purchase options.*\b0 credits/ }),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,74 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { createNodePlatform } from '../../dev/node/createNodePlatform';
+import { type Conditions, DEFAULT_CONDITIONS } from '../../dev/shared/conditions';
+import { createNetworkStandIn } from '../../dev/shared/deviceStandIns';
+import { createManualClock } from '../../dev/shared/manualClock';
+import { createObservableState } from '../../dev/shared/observableState';
+import {
+  createTimestampStandIn,
+  getMapBehavior,
+  selectMapImageProvider,
+} from '../../dev/shared/serviceStandIns';
+import { injectStorageFaults } from '../../dev/shared/storageFaults';
+import type { ServicePlatform } from '../../src/platform/ServicePlatform';
+import { createFakeBilling } from '../fakes/fakeBilling';
+import { createFakeFilePicker } from '../fakes/fakeFilePicker';
+import { createFakeMapImageProvider } from '../fakes/fakeMapImageProvider';
+import { createFakeShareSheet } from '../fakes/fakeShareSheet';
+import { registerCleanup } from './cleanup';
+
+export const TEST_START_TIME = '2026-10-12T08:00:00.000Z';
+export const TEST_UTC_OFFSET_MINUTES = 60;
+
+export interface TestPlatformOptions extends Partial<ServicePlatform> {
+  conditions?: Partial<Conditions>;
+}
+
+/** Creates a directory that is removed after the test. */
+export async function createTemporaryDirectory(): Promise<string> {
+  const directory = await mkdtemp(join(tmpdir(), 'scuffproof-test-'));
+  registerCleanup(() => rm(directory, { recursive: true, force: true }));
+  return directory;
+}
+
+/** A simulated device on real files and real SQLite, with the fakes that control it. */
+export async function createTestPlatform(options: TestPlatformOptions = {}) {
+  const { conditions: initialConditions, ...overrides } = options;
+  const directory = await createTemporaryDirectory();
+  const conditions = createObservableState({ ...DEFAULT_CONDITIONS, ...initialConditions });
+  const clock = createManualClock(TEST_START_TIME, TEST_UTC_OFFSET_MINUTES);
+  const nodePlatform = await createNodePlatform({ directory });
+  const filePicker = createFakeFilePicker(nodePlatform.files);
+  const shareSheet = createFakeShareSheet(nodePlatform.files);
+  const billing = createFakeBilling({ getBehavior: () => conditions.get().billing });
+  const mapImageProvider = createFakeMapImageProvider({
+    getBehavior: () => getMapBehavior(conditions),
+  });
+  const platform: ServicePlatform = {
+    ...nodePlatform,
+    ...injectStorageFaults(nodePlatform, conditions),
+    clock,
+    filePicker,
+    shareSheet,
+    billing,
+    network: createNetworkStandIn(conditions),
+    timestampClient: createTimestampStandIn(conditions, clock),
+    mapImageProvider: selectMapImageProvider(conditions, mapImageProvider),
+    ...overrides,
+  };
+  return {
+    platform,
+    directory,
+    conditions,
+    clock,
+    filePicker,
+    shareSheet,
+    billing,
+    mapImageProvider,
+  };
+}
+
+export type TestPlatform = Awaited<ReturnType<typeof createTestPlatform>>;

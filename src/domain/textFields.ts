@@ -4,17 +4,12 @@ import { AppError } from './errors/AppError';
 import { formatNumber } from './format';
 import { MAX_NOTE_LENGTH } from './limits';
 
-/** Counts code points, as SQLite's `length` does, so that an emoji is not counted twice. */
-export function countCharacters(text: string): number {
-  return Array.from(text).length;
-}
-
-/** Trimmed text of at most `maxLength` characters. NUL is removed, as SQLite would end there. */
+/** Trimmed text of at most `maxLength` code points. NUL is removed, as SQLite would end there. */
 export function defineText(maxLength: number) {
   return z
     .string()
     .overwrite((text) => text.replaceAll('\0', '').trim())
-    .refine((text) => countCharacters(text) <= maxLength, {
+    .max(maxLength, {
       error: () => `Use at most ${formatNumber(maxLength)} characters.`,
     });
 }

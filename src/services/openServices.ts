@@ -23,9 +23,8 @@ export async function openServices(platform: ServicePlatform): Promise<ServiceCo
   return context;
 }
 
-/** Waits for queued and background work, then closes the database. */
+/** Waits for photo operations and background tasks, then closes the database. */
 export async function closeServices(context: ServiceContext): Promise<void> {
-  await context.timestampQueue(() => undefined);
   await context.photoQueue(() => undefined);
   await context.backgroundTasks.waitUntilIdle();
   await Promise.allSettled(context.derivedImageBuilds.values());

@@ -63,18 +63,17 @@ export async function commitThenRemoveFiles<Result>(
 }
 
 interface FileCommit<Result> {
-  /** The file or directory that `writeFiles` creates, relative to the evidence directory. */
-  relativePath: string;
+  /** The file or directory that `writeFiles` creates. */
+  path: StoredPath;
   writeFiles(): Promise<void>;
   commit(tx: Transaction): Promise<Result>;
 }
 
-/** Adds files and their rows, all or nothing: `relativePath` is pending deletion until `commit`. */
+/** Adds files and their rows, all or nothing: `path` is pending deletion until `commit`. */
 export async function writeFilesThenCommit<Result>(
   context: ServiceContext,
-  { relativePath, writeFiles, commit }: FileCommit<Result>,
+  { path: storedPath, writeFiles, commit }: FileCommit<Result>,
 ): Promise<Result> {
-  const storedPath = toEvidencePath(relativePath);
   await context.database.transaction((tx) => insertPendingDeletions(tx, [storedPath]));
   try {
     await removeUnlessReferenced(context, storedPath);

@@ -7,13 +7,12 @@ const CRC_BYTES = 4;
 /** A keyword of at most 79 bytes, its terminator and the compression flag of `iTXt`. */
 const TEXT_PREFIX_BYTES = 81;
 
-/** Compressed text, or the hex dump in which ImageMagick and GIMP store EXIF and XMP. */
+/** Compressed XMP or EXIF text, or the hex dump in which ImageMagick and GIMP store either. */
 function isOpaqueText(chunkType: string, prefix: string): boolean {
   const [keyword = '', rest = ''] = prefix.split('\0');
-  if (keyword.startsWith('Raw profile type')) {
-    return !/ ic[cm]$/.test(keyword);
-  }
-  return chunkType === 'zTXt' || (chunkType === 'iTXt' && rest.startsWith('\x01'));
+  const isCompressed = chunkType === 'zTXt' || (chunkType === 'iTXt' && rest.startsWith('\x01'));
+  const isEncoded = isCompressed || keyword.startsWith('Raw profile type');
+  return isEncoded && /xmp|exif|app1|8bim|gps|location/i.test(keyword);
 }
 
 export async function readPngLayout(reader: RangeReader): Promise<ImageLayout> {

@@ -10,6 +10,7 @@ import { TimelineScreen } from '../screens/Timeline/TimelineScreen';
 import { RentalDetailScreen } from '../screens/RentalDetail/RentalDetailScreen';
 import { PurchaseScreen } from '../screens/Purchase/PurchaseScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { PackageCheckScreen } from '../screens/PackageCheck/PackageCheckScreen';
 import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import type { RootStackParamList } from './routes';
 
@@ -33,6 +34,7 @@ export function RootNavigator() {
         <Stack.Screen name="Purchase" component={PurchaseScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="PackageCheck" component={PackageCheckScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

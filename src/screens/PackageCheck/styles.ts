@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../design-system';
+
+export const styles = StyleSheet.create({
+  verdict: { alignItems: 'center', paddingVertical: spacing.xs },
+  verdictText: { alignSelf: 'stretch' },
+  failure: { alignItems: 'flex-start' },
+});

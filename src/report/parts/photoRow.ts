@@ -1,0 +1,83 @@
+import type { Size } from '../../domain/photoGeometry';
+import type { Photo } from '../../domain/types';
+import { getPhotoAnchor, type ReportContext } from '../context';
+import { placeBoxes } from '../layout/boxes';
+import { createText } from '../layout/textBoxes';
+import type { Block } from '../layout/types';
+import { describeAbsence } from '../reportModel';
+import { NOT_CAPTURED } from '../reportText';
+import { COLUMN_GAP, COLUMN_WIDTH, TEXT_STYLES } from '../theme';
+import { createNoteBlocks, NOTE_INDENT } from './noteBlocks';
+import { createNoteLines, createPhotoCaption } from './photoCaption';
+import { createPlaceholder, drawPicture, listImageKeys, measurePicture } from './picture';
+
+/** A photo, or the name of the stage that lacks one. */
+export type RowCell = Photo | string;
+
+/** A portrait photo of 3:4 fills the column's width. */
+const MAX_PICTURE_SIZE: Size = { width: COLUMN_WIDTH, height: (COLUMN_WIDTH * 4) / 3 };
+const MIN_PICTURE_HEIGHT = 64;
+const PICTURE_MARGIN = 4;
+
+export function getColumnX(columnIndex: number): number {
+  return columnIndex * (COLUMN_WIDTH + COLUMN_GAP);
+}
+
+function isPhoto(cell: RowCell): cell is Photo {
+  return typeof cell !== 'string';
+}
+
+function createPictureStrip(context: ReportContext, cells: RowCell[]): Block {
+  const photos = cells.filter(isPhoto);
+  const heights = photos.map((photo) => measurePicture(context, photo, MAX_PICTURE_SIZE).height);
+  const picturedPhoto = photos.find((photo) => describeAbsence(context.model, photo) === null);
+  return {
+    height: Math.max(MIN_PICTURE_HEIGHT, ...heights),
+    minHeight: MIN_PICTURE_HEIGHT,
+    marginTop: PICTURE_MARGIN,
+    isKeptWithNext: true,
+    anchors: photos.map(({ id }) => getPhotoAnchor(id)),
+    imageKeys: listImageKeys(context, photos),
+    draw(canvas, left, top, height) {
+      const bounds = { width: COLUMN_WIDTH, height };
+      cells.forEach((cell, index) => {
+        // A placeholder takes the size of the picture beside it.
+        const isPictured = isPhoto(cell) && describeAbsence(context.model, cell) === null;
+        const sizedPhoto = isPictured ? cell : picturedPhoto;
+        const size = sizedPhoto ? measurePicture(context, sizedPhoto, bounds) : bounds;
+        const x = left + getColumnX(index);
+        const y = top + height - size.height;
+        if (isPhoto(cell)) {
+          drawPicture(context, canvas, cell, { ...size, x, y });
+        } else {
+          createPlaceholder(context.fonts, NOT_CAPTURED, size).draw(canvas, x, y);
+        }
+      });
+    },
+  };
+}
+
+/** Up to two photos side by side, each above its caption and note. `title` heads a continued note. */
+export function createPhotoRow(context: ReportContext, title: string, cells: RowCell[]): Block[] {
+  const captions = placeBoxes(
+    cells.map((cell, index) => ({
+      x: getColumnX(index),
+      box: isPhoto(cell)
+        ? createPhotoCaption(context, cell, COLUMN_WIDTH)
+        : createText(context.fonts, cell, TEXT_STYLES.strong),
+    })),
+  );
+  const notes = createNoteBlocks(
+    context.fonts,
+    title,
+    cells.map((cell, index) => ({
+      x: getColumnX(index),
+      lines: isPhoto(cell) ? createNoteLines(context, cell, COLUMN_WIDTH - NOTE_INDENT) : [],
+    })),
+  );
+  return [
+    createPictureStrip(context, cells),
+    { ...captions, marginTop: PICTURE_MARGIN, isKeptWithNext: notes.length > 0 },
+    ...notes,
+  ];
+}

@@ -1,0 +1,77 @@
+import { getDamageMarkDetails, type DamageMarkDetail } from '../domain/damageMarks';
+import { DEFAULT_EXPORT_OPTIONS, redactRecord } from '../domain/exportOptions';
+import { describeOmission } from '../domain/labels';
+import { isPaperworkSlot } from '../domain/slots';
+import type { Coordinates, Photo, RentalRecord } from '../domain/types';
+import { REPORT_LOCALE } from './reportText';
+import type { ReportInput } from './types';
+
+/** The input with everything removed that the renter chose to leave out. */
+export interface ReportModel extends ReportInput {
+  marks: DamageMarkDetail[];
+}
+
+export type LocatedPhoto = Photo & Coordinates;
+
+function removeLocations(record: RentalRecord): RentalRecord {
+  const photos = record.photos.map((photo) => ({
+    ...photo,
+    lat: null,
+    lon: null,
+    accuracyM: null,
+  }));
+  return { ...record, photos };
+}
+
+export function createReportModel(input: ReportInput): ReportModel {
+  const { isLocationIncluded, isPaperworkIncluded } = input;
+  const redacted = redactRecord(input.record, { ...DEFAULT_EXPORT_OPTIONS, isPaperworkIncluded });
+  const record = isLocationIncluded ? redacted : removeLocations(redacted);
+  return {
+    ...input,
+    record,
+    mapJpeg: isLocationIncluded ? input.mapJpeg : null,
+    marks: getDamageMarkDetails(record, REPORT_LOCALE),
+  };
+}
+
+/** Why the report has no picture of `photo`, or null if it has one. */
+export function describeAbsence(model: ReportModel, photo: Photo): string | null {
+  if (model.unreadablePhotoIds.includes(photo.id)) {
+    return 'Unreadable: the original is missing or altered';
+  }
+  const isExcluded = isPaperworkSlot(photo.slotKey) && !model.isPaperworkIncluded;
+  return describeOmission(photo, REPORT_LOCALE) ?? (isExcluded ? 'Paperwork not included' : null);
+}
+
+export function hasLocation(photo: Photo): photo is LocatedPhoto {
+  return photo.lat !== null && photo.lon !== null;
+}
+
+/** What to print in place of coordinates. */
+export function describeMissingLocation(model: ReportModel): string {
+  return model.isLocationIncluded ? 'Location not recorded' : 'Location not included';
+}
+
+/** Every text in `record` that the app did not write, and that can therefore be in any script. */
+export function listFreeTexts({
+  rental,
+  stages,
+  photos,
+  timestamps,
+  events,
+}: RentalRecord): string[] {
+  return [
+    rental.vehicleLabel,
+    rental.plate,
+    rental.company,
+    rental.pickupPlace,
+    rental.agreementNumber,
+    rental.renterName,
+    stages.pickup.note,
+    stages.return.note,
+    ...photos.map(({ note }) => note),
+    ...timestamps.map(({ authority }) => authority),
+    ...events.map(({ detail }) => detail),
+  ].filter((text) => text !== null);
+}

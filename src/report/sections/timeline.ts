@@ -1,0 +1,28 @@
+import { TIMELINE_EVENT_LABELS } from '../../domain/labels';
+import type { ReportContext } from '../context';
+import { createTruncatedText } from '../layout/textBoxes';
+import { createContinuationHeader, type Section } from '../parts/headings';
+import { createTableRow, createTextCell } from '../parts/table';
+import { formatDeviceTime } from '../reportText';
+import { TEXT_STYLES } from '../theme';
+
+const TITLE = 'Timeline';
+const COLUMN_XS = [0, 154, 282];
+const ROW_PADDING = 2.5;
+
+export function createTimelineSection({ model, fonts }: ReportContext): Section {
+  const continuationHeader = createContinuationHeader(fonts, TITLE);
+  const blocks = model.record.events.map(({ at, utcOffsetMinutes, type, detail }) => ({
+    ...createTableRow(
+      COLUMN_XS,
+      [
+        createTextCell(fonts, formatDeviceTime(at, utcOffsetMinutes), TEXT_STYLES.body),
+        createTextCell(fonts, TIMELINE_EVENT_LABELS[type], TEXT_STYLES.strong),
+        (width) => createTruncatedText(fonts, detail ?? '', TEXT_STYLES.secondary, width),
+      ],
+      ROW_PADDING,
+    ),
+    continuationHeader,
+  }));
+  return { title: TITLE, introduction: 'As the app logged it, by the phone’s clock.', blocks };
+}

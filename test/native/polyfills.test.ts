@@ -1,0 +1,56 @@
+import { readFileSync } from 'node:fs';
+
+import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
+import { createTestServices } from '../support/createTestServices';
+import { createRental, takePhoto } from '../support/factories';
+import { createJpegFile } from '../support/createJpegFile';
+import { readPdf } from '../support/readPdf';
+
+const VEHICLE_LABEL = 'Škoda Ελλάδα 汽车';
+
+// The jest-expo preset installs Expo's phone globals and resolves packages as Metro does.
+const ExpoTextDecoder = TextDecoder;
+
+/** Loads the report code afresh, as fontkit creates its decoders on import. */
+async function buildPdf(installPolyfills) {
+  const services = await createTestServices();
+  const rentalId = await createRental(services, { vehicleLabel: VEHICLE_LABEL });
+  await takePhoto(services, { rentalId });
+  const jpeg = new Uint8Array(readFileSync(await createJpegFile()));
+  const input = {
+    record: await getRentalRecord(services.context, rentalId),
+    generatedAt: '2026-05-01T10:00:00.000Z',
+    utcOffsetMinutes: 0,
+    unreadablePhotoIds: [],
+    mapJpeg: null,
+  };
+  const chunks = [];
+  await jest.isolateModulesAsync(async () => {
+    await installPolyfills();
+    const { writeReport } = await import('../../src/report/writeReport');
+    await writeReport(input, {
+      fontLoader: services.platform.fontLoader,
+      loadPhotoJpeg: async () => jpeg,
+      write: async (chunk) => void chunks.push(chunk),
+    });
+  });
+  return Buffer.concat(chunks);
+}
+
+afterEach(() => {
+  globalThis.TextDecoder = ExpoTextDecoder;
+});
+
+test.each(['pdfkit', 'fontkit'])('%s resolves to the browser build that the phone gets', (name) => {
+  expect(require.resolve(name)).toContain('browser');
+});
+
+test('Expo’s TextDecoder alone cannot build a PDF', async () => {
+  await expect(buildPdf(async () => {})).rejects.toThrow('Unknown encoding: ascii');
+});
+
+test('builds a PDF once the polyfills replace Expo’s TextDecoder', async () => {
+  const pdf = await buildPdf(() => import('../../src/native/polyfills'));
+
+  expect(readPdf(pdf).text).toContain(VEHICLE_LABEL);
+});

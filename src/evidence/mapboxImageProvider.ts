@@ -42,7 +42,10 @@ function getMapImageUrl(markers: MapMarker[], accessToken: string): string {
 export function createMapboxImageProvider(accessToken: string): MapImageProvider {
   return {
     async fetchMapImage(markers, signal) {
-      const response = await fetch(getMapImageUrl(markers, accessToken), { signal });
+      const response = await fetch(getMapImageUrl(markers, accessToken), {
+        signal,
+        credentials: 'omit',
+      });
       if (!response.ok) {
         throw new Error(`Mapbox Static Images responded with HTTP ${response.status}`);
       }

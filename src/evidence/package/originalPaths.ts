@@ -1,14 +1,8 @@
+import { PHOTO_EXTENSIONS } from '../../domain/photoExtensions';
 import { getSetPhotos, isAddendum } from '../../domain/rentalRecord';
 import { SLOT_KEYS } from '../../domain/slots';
-import type { Photo, PhotoMimeType, PhotoSet, RentalRecord } from '../../domain/types';
+import type { Photo, PhotoSet, RentalRecord } from '../../domain/types';
 import { ORIGINALS_DIRECTORY } from './packageLayout';
-
-const EXTENSIONS: Record<PhotoMimeType, string> = {
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-  'image/heic': 'heic',
-  'image/webp': 'webp',
-};
 
 const MIN_NUMBER_WIDTH = 2;
 
@@ -28,7 +22,7 @@ function getSetPaths(record: RentalRecord, photoSet: PhotoSet): [string, string]
   return photos.map((photo, index) => {
     const number = String(index + 1).padStart(numberWidth, '0');
     const name = `${prefix}${number}-${getSubjectName(record, photo)}`;
-    return [photo.id, `${directory}/${name}.${EXTENSIONS[photo.mimeType]}`];
+    return [photo.id, `${directory}/${name}.${PHOTO_EXTENSIONS[photo.mimeType]}`];
   });
 }
 

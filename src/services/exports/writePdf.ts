@@ -1,0 +1,56 @@
+import { isPaperworkSlot } from '../../domain/slots';
+import type { Photo } from '../../domain/types';
+import type { ReportInput, ReportIo } from '../../report/types';
+import type { DerivedImageSize } from '../paths';
+import { ensureDerivedImage } from '../photos/derivedImages';
+import type { ExportJob } from './exportJob';
+
+/** More large images than this would make a claim PDF too big to email. */
+const MAX_LARGE_CLAIM_PHOTOS = 10;
+
+function getImageSize({ kind, photos }: ExportJob, photo: Photo): DerivedImageSize {
+  const isShortClaim = kind === 'claimReport' && photos.length <= MAX_LARGE_CLAIM_PHOTOS;
+  return isShortClaim || isPaperworkSlot(photo.slotKey) ? 'large' : 'rendition';
+}
+
+function createReportIo(job: ExportJob, pdfPath: string): ReportIo {
+  const { files, fontLoader } = job.context.platform;
+  let loadedCount = 0;
+  return {
+    fontLoader,
+    signal: job.signal,
+    write: (chunk) => files.appendBytes(pdfPath, chunk),
+    async loadPhotoJpeg(photo) {
+      const path = await ensureDerivedImage(job.context, photo, getImageSize(job, photo));
+      // The extra unit stands for the pages that follow the last photo.
+      loadedCount += 1;
+      job.progress.update('report', loadedCount / (job.photos.length + 1));
+      return path === null ? null : files.readBytes(path);
+    },
+  };
+}
+
+/** The report's code and fonts load here, on first use, to keep them out of the app's launch. */
+export async function writePdf(job: ExportJob, pdfPath: string, mapJpeg: Uint8Array | null) {
+  const { record, options, zone } = job;
+  const input: ReportInput = {
+    record,
+    generatedAt: job.startTime.at,
+    utcOffsetMinutes: job.startTime.utcOffsetMinutes,
+    isPreview: job.kind === 'pdfPreview' || !record.rental.unlocked,
+    isLocationIncluded: options.isLocationIncluded,
+    isPaperworkIncluded: options.isPaperworkIncluded,
+    unreadablePhotoIds: job.unreadablePhotoIds,
+    mapJpeg,
+  };
+  const io = createReportIo(job, pdfPath);
+  await job.context.platform.files.writeBytes(pdfPath, new Uint8Array());
+  if (zone === null) {
+    const { writeReport } = await import('../../report/writeReport');
+    await writeReport(input, io);
+  } else {
+    const { writeClaimReport } = await import('../../report/writeClaimReport');
+    await writeClaimReport({ ...input, zone }, io);
+  }
+  job.progress.update('report', 1);
+}

@@ -1,0 +1,92 @@
+import { createClaimMessage, createPickupMessage } from '../../src/domain/claimMessages';
+import { deletePhoto } from '../../src/services/photos/deletePhoto';
+import { setDamageMarkListed } from '../../src/services/photos/setDamageMarkListed';
+import { updatePhotoNote } from '../../src/services/photos/updatePhotoNote';
+import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
+import { createTestServices } from '../support/createTestServices';
+import { completeStage, createRental, takePhoto } from '../support/factories';
+
+const FIELDS = { plate: 'KX26 TRN', agreementNumber: 'RA-1', company: 'Harbour Cars' };
+
+/** A timestamped pickup with a front view and damage on the bonnet. */
+async function setUpPickup(fields = FIELDS) {
+  const services = await createTestServices();
+  const { context } = services;
+  const rentalId = await createRental(services, fields);
+  const damagePhoto = await takePhoto(services, { rentalId, zone: 'bonnet' });
+  const slotKeys = ['exterior_front'];
+  await completeStage(services, { rentalId, slotKeys, isTimestampRequested: true });
+  const getRecord = () => getRentalRecord(context, rentalId);
+  return { services, context, rentalId, damagePhoto, getRecord };
+}
+
+describe('the claim message', () => {
+  test('names the company, the zone and the rental', async () => {
+    const { getRecord } = await setUpPickup();
+
+    expect(createClaimMessage(await getRecord(), 'bonnet')).toMatch(
+      /^Hello Harbour Cars,\n\n.* the bonnet of Compact hatchback \(KX26 TRN, agreement RA-1\)\./,
+    );
+  });
+
+  test('leaves no gap where an optional field is empty', async () => {
+    const { getRecord } = await setUpPickup({});
+
+    expect(createClaimMessage(await getRecord(), 'windscreen')).not.toMatch(/null|\(\)|\n{3}/);
+  });
+
+  test('claims a timestamp only for the stage that has one', async () => {
+    const { services, rentalId, getRecord } = await setUpPickup();
+    await takePhoto(services, { rentalId, stageKind: 'return' });
+
+    const message = createClaimMessage(await getRecord(), 'bonnet');
+
+    expect(message).toMatch(/- 2 photos from pickup on .*, independently timestamped/);
+    expect(message).toMatch(/- 1 photo from return on (?!.*timestamped)/);
+  });
+
+  test('does not count a deleted photo', async () => {
+    const { context, rentalId, damagePhoto, getRecord } = await setUpPickup();
+    await deletePhoto(context, { rentalId, photoId: damagePhoto.id });
+
+    expect(createClaimMessage(await getRecord(), 'bonnet')).toContain('- 1 photo from pickup');
+  });
+
+  test('states a pickup mark and its listing', async () => {
+    const { context, rentalId, damagePhoto, getRecord } = await setUpPickup();
+    const { damageMarkId } = damagePhoto;
+    await setDamageMarkListed(context, { rentalId, damageMarkId, isListed: true });
+
+    expect(createClaimMessage(await getRecord(), 'bonnet')).toContain(
+      'I marked damage there at pickup (damage 1 in the PDF). It is listed on the check-out sheet.',
+    );
+  });
+
+  test('never dates an addendum to pickup', async () => {
+    const { services, rentalId, getRecord } = await setUpPickup();
+    await takePhoto(services, { rentalId, zone: 'roof' });
+
+    const message = createClaimMessage(await getRecord(), 'roof');
+
+    expect(message).toContain('- 1 photo added later');
+    expect(message).not.toContain('pickup');
+  });
+
+  test('does not judge whether damage is new', async () => {
+    const { getRecord } = await setUpPickup();
+
+    expect(createClaimMessage(await getRecord(), 'bonnet')).not.toMatch(
+      /\b(new|already|existing|caused|fault|proves?)\b/i,
+    );
+  });
+});
+
+test('the pickup message lists only the marks of pickup, with their notes', async () => {
+  const { services, context, rentalId, damagePhoto, getRecord } = await setUpPickup();
+  await updatePhotoNote(context, { rentalId, photoId: damagePhoto.id, note: 'Stone chip' });
+  await takePhoto(services, { rentalId, stageKind: 'return', zone: 'roof' });
+
+  expect(createPickupMessage(await getRecord())).toContain(
+    'I photographed this damage:\n\n1. Bonnet: Stone chip\n\nPlease',
+  );
+});

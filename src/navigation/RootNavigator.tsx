@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useTheme } from '../design-system';
 import { CaptureScreen } from '../screens/Capture/CaptureScreen';
+import { ClaimScreen } from '../screens/Claim/ClaimScreen';
+import { ExportScreen } from '../screens/Export/ExportScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { RentalFormScreen } from '../screens/RentalForm/RentalFormScreen';
 import { StageFormScreen } from '../screens/StageForm/StageFormScreen';
@@ -31,6 +33,8 @@ export function RootNavigator() {
         <Stack.Screen name="StageForm" component={StageFormScreen} />
         <Stack.Screen name="Timeline" component={TimelineScreen} />
         <Stack.Screen name="RentalDetail" component={RentalDetailScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Claim" component={ClaimScreen} />
         <Stack.Screen name="Purchase" component={PurchaseScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

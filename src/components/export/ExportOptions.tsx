@@ -1,0 +1,36 @@
+import { getBackupGaps } from '../../domain/exportSummary';
+import { ChoiceCard, Notice, Stack } from '../ui';
+import { ExportToggles } from './ExportToggles';
+import type { ExportFlow } from './useExportFlow';
+
+export function ExportOptions({ flow }: { flow: ExportFlow }) {
+  const { record, kind, options, setKind } = flow;
+  const backupGaps = kind === 'fullPackage' ? getBackupGaps(record, options) : [];
+  return (
+    <>
+      <Stack role="radiogroup" aria-label="What to send" gap="md">
+        <ChoiceCard
+          icon="archive-outline"
+          title="Full package"
+          subtitle="PDF and ZIP with the originals"
+          isSelected={kind === 'fullPackage'}
+          onPress={() => setKind('fullPackage')}
+        />
+        <ChoiceCard
+          icon="document-outline"
+          title="PDF preview"
+          subtitle="Free, with a watermark"
+          isSelected={kind === 'pdfPreview'}
+          onPress={() => setKind('pdfPreview')}
+        />
+      </Stack>
+      <ExportToggles flow={flow} />
+      {backupGaps.length > 0 && (
+        <Notice
+          tone="info"
+          message={`This package is not a complete backup. It leaves out: ${backupGaps.join(', ')}.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,8 +1,8 @@
 import type { LocationFix } from '../platform/device';
 import type { Coordinates, Instant, Photo } from './types';
 
-/** A phone that stands still reports no new fix, so a fix must outlast several shots. */
-export const MAX_FIX_AGE_MS = 120_000;
+/** Fixes arrive every few seconds while there is a signal, so an older one is from elsewhere. */
+export const MAX_FIX_AGE_MS = 60_000;
 
 export type PhotoLocation = Pick<Photo, 'lat' | 'lon' | 'accuracyM'>;
 

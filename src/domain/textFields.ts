@@ -4,6 +4,11 @@ import { AppError } from './errors/AppError';
 import { formatNumber } from './format';
 import { MAX_NOTE_LENGTH } from './limits';
 
+/** Counts code points, as zod's `max` and SQLite's `length` do. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
 /** Trimmed text of at most `maxLength` code points. NUL is removed, as SQLite would end there. */
 export function defineText(maxLength: number) {
   return z

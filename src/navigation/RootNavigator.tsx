@@ -14,6 +14,9 @@ import { PurchaseScreen } from '../screens/Purchase/PurchaseScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { PackageCheckScreen } from '../screens/PackageCheck/PackageCheckScreen';
 import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
+import { GalleryScreen } from '../screens/Gallery/GalleryScreen';
+import { ViewerScreen } from '../screens/Viewer/ViewerScreen';
+import { CompareScreen } from '../screens/Compare/CompareScreen';
 import type { RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -39,6 +42,9 @@ export function RootNavigator() {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="PackageCheck" component={PackageCheckScreen} />
+        <Stack.Screen name="Gallery" component={GalleryScreen} />
+        <Stack.Screen name="Viewer" component={ViewerScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

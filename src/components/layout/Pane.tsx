@@ -31,7 +31,7 @@ export function Pane({
   const bottomInset = isAtBottom ? insets.bottom : 0;
 
   return (
-    <View style={[styles.pane, { paddingBottom: footer ? 0 : bottomInset }, style]}>
+    <View style={[styles.pane, !footer && { paddingBottom: bottomInset }, style]}>
       {isScrollable ? (
         <KeyboardAwareScrollView
           tabIndex={0}

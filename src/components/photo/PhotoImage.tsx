@@ -20,13 +20,19 @@ interface PhotoImageProps {
 export function PhotoImage({ photo, size, label, placeholderText, style }: PhotoImageProps) {
   const styles = useStyles();
   const { currentData, isError } = useGetPhotoUriQuery({ photoId: photo.id, size });
-  const [failedUri, setFailedUri] = useState<string>();
-  const uri = currentData?.uri;
-  const isUnavailable = isError || uri === null || (uri !== undefined && uri === failedUri);
+  const isZoomable = size === 'large' || size === 'original';
+  // The rendition usually exists already, and is shown while a bigger image is built.
+  const renditionUri = useGetPhotoUriQuery(
+    { photoId: photo.id, size: 'rendition' },
+    { skip: !isZoomable },
+  ).currentData?.uri;
+  const [failedUri, setFailedUri] = useState('');
+  const uri = currentData?.uri ?? renditionUri;
+  const isUnavailable = isError || currentData?.uri === null || uri === failedUri;
   const isThumbnail = size === 'thumbnail';
 
   return (
-    <View style={[styles.frame, (isThumbnail || !uri) && styles.filled, style]}>
+    <View style={[styles.frame, isThumbnail && styles.filled, style]}>
       {uri && !isUnavailable ? (
         <Image
           accessibilityLabel={label}
@@ -35,7 +41,7 @@ export function PhotoImage({ photo, size, label, placeholderText, style }: Photo
           // The files are already on disk; a disk cache would keep copies of deleted photos.
           cachePolicy="memory"
           contentFit={isThumbnail ? 'cover' : 'contain'}
-          allowDownscaling={size !== 'original'}
+          allowDownscaling={!isZoomable}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />

@@ -1,0 +1,42 @@
+import { getDamageMarkDetails } from './damageMarks';
+import { getSlotPairs } from './photoPairs';
+import { isDeleted } from './rentalRecord';
+import { getSlot } from './slots';
+import type { Photo, RentalRecord } from './types';
+import { ZONES } from './zones';
+
+export interface Comparison {
+  id: string;
+  label: string;
+  pickup: Photo | undefined;
+  return: Photo | undefined;
+}
+
+function getDamageComparisons(record: RentalRecord): Comparison[] {
+  return getDamageMarkDetails(record).flatMap(({ id, number, zone, photos }) => {
+    const pickupPhotos = [...photos.pickup, ...photos.addendum].filter(
+      (photo) => photo.stageId === record.stages.pickup.id && !isDeleted(photo),
+    );
+    const returnPhotos = [...photos.return, ...photos.addendum].filter(
+      (photo) => photo.stageId === record.stages.return.id && !isDeleted(photo),
+    );
+    // The side with fewer photos repeats its last, so that every photo has something beside it.
+    const pairCount = Math.max(pickupPhotos.length, returnPhotos.length);
+    return Array.from({ length: pairCount }, (_, index) => ({
+      id: `${id}-${index}`,
+      label: `Damage ${number} · ${ZONES[zone].label}`,
+      pickup: pickupPhotos[index] ?? pickupPhotos.at(-1),
+      return: returnPhotos[index] ?? returnPhotos.at(-1),
+    }));
+  });
+}
+
+/** The pairs that Compare steps through: every slot, then every damage mark. */
+export function getComparisons(record: RentalRecord): Comparison[] {
+  const slotComparisons = getSlotPairs(record).map(({ slotKey, ...photos }) => ({
+    id: slotKey,
+    label: getSlot(slotKey, record.rental.powerType).label,
+    ...photos,
+  }));
+  return [...slotComparisons, ...getDamageComparisons(record)];
+}

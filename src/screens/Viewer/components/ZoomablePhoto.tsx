@@ -1,0 +1,22 @@
+import { FullPhoto } from '../../../components/photo/FullPhoto';
+import { useZoom, ZoomLayer, ZoomSurface } from '../../../components/photo/ZoomSurface';
+import { describePhotoSubject } from '../../../domain/labels';
+import { getUprightSize } from '../../../domain/photoGeometry';
+import type { Photo, RentalRecord } from '../../../domain/types';
+
+interface ZoomablePhotoProps {
+  record: RentalRecord;
+  photo: Photo;
+  onSwipe(step: number): void;
+}
+
+export function ZoomablePhoto({ record, photo, onSwipe }: ZoomablePhotoProps) {
+  const zoom = useZoom();
+  return (
+    <ZoomSurface zoom={zoom} photoSize={getUprightSize(photo)} onSwipe={onSwipe}>
+      <ZoomLayer zoom={zoom}>
+        <FullPhoto photo={photo} size="original" label={describePhotoSubject(record, photo)} />
+      </ZoomLayer>
+    </ZoomSurface>
+  );
+}

@@ -11,7 +11,7 @@ import {
   resolveEvidencePath,
   withTemporaryDirectory,
 } from '../paths';
-import { writeFilesThenCommit } from '../pendingDeletions';
+import { toEvidencePath, writeFilesThenCommit } from '../pendingDeletions';
 import { getDeviceTime, recordTimelineEvent } from '../timeline';
 import { retryPendingTimestamps } from '../timestamps/startTimestampRetries';
 import { createRestoredRecord, type RestoredFile } from './createRestoredRecord';
@@ -55,7 +55,7 @@ async function storeRental(
   }
   const { record, files } = createRestoredRecord(manifest, getDeviceTime(context).at);
   await writeFilesThenCommit(context, {
-    relativePath: getRelativeRentalDirectory(rentalId),
+    path: toEvidencePath(getRelativeRentalDirectory(rentalId)),
     writeFiles: () => moveFiles(context, extracted, files),
     commit: (tx) => insertRestoredRental(context, tx, record),
   });

@@ -12,8 +12,8 @@ import type { PackageProblem } from './types';
 
 const MAX_CHECKSUMS_BYTES = MEGABYTE;
 
-/** A line of `sha256sum` output: the hash, a space, the mode character and the path. */
-const CHECKSUM_LINE_PATTERN = /^([0-9a-f]{64}) [ *](.+)$/;
+/** A line of `sha256sum` output: the hash, a space, the mode character and an ASCII path. */
+const CHECKSUM_LINE_PATTERN = /^([0-9a-f]{64}) [ *]([ -~]+)$/;
 
 const REASONS = {
   missing: 'It is missing from the package.',
@@ -100,7 +100,7 @@ async function readChecksums(extracted: ExtractedPackage): Promise<Map<string, s
     return null;
   }
   const checksums = new Map<string, string>();
-  for (const line of new TextDecoder().decode(bytes).trimEnd().split(/\r?\n/)) {
+  for (const line of new TextDecoder().decode(bytes).split(/\r?\n/).filter(Boolean)) {
     const [, sha256, path] = CHECKSUM_LINE_PATTERN.exec(line) ?? [];
     if (sha256 === undefined || path === undefined || checksums.has(path)) {
       return null;

@@ -7,7 +7,7 @@ import { describePhotoSet } from '../../domain/labels';
 import type { Instant } from '../../domain/types';
 import type { ServiceContext } from '../context';
 import { getParentDirectory, getRelativeTokenPath, resolveEvidencePath } from '../paths';
-import { writeFilesThenCommit } from '../pendingDeletions';
+import { toEvidencePath, writeFilesThenCommit } from '../pendingDeletions';
 import { recordTimelineEvent } from '../timeline';
 
 /** Runs in `photoQueue`, as deleting a rental does, so it never recreates a deleted directory. */
@@ -27,7 +27,7 @@ export function storeToken(
       return;
     }
     await writeFilesThenCommit(context, {
-      relativePath: tokenPath,
+      path: toEvidencePath(tokenPath),
       writeFiles: async () => {
         await files.makeDirectory(getParentDirectory(absolutePath));
         await files.writeBytes(absolutePath, response);

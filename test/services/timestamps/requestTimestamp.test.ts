@@ -1,0 +1,155 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+
+import { AUTHORITY_CERTIFICATE_PEM } from '../../../dev/timestamps/fakeTimestampClient';
+import { deleteRental } from '../../../src/services/rentals/deleteRental';
+import { getRentalRecord } from '../../../src/services/rentals/getRentalRecord';
+import { requestTimestamp } from '../../../src/services/timestamps/requestTimestamp';
+import { readGenTime, runOpenssl } from '../../evidence/timestamp/opensslAuthority';
+import { interruptAfterCall } from '../interruptAfterCall';
+import { createScenario } from './timestampScenario';
+
+const readToken = (services, { tokenPath }) =>
+  readFileSync(`${services.platform.files.evidenceDirectory}/${tokenPath}`);
+
+const getRentalDirectory = (services, { rentalId }) =>
+  `${services.platform.files.evidenceDirectory}/rentals/${rentalId}`;
+
+describe('a granted request', () => {
+  it('stores a token that OpenSSL accepts for the manifest hash', async () => {
+    const { services, requestAndWait, getRecord } = await createScenario();
+
+    await requestAndWait();
+
+    const { timestamps, stages } = await getRecord();
+    const { stdout } = runOpenssl(
+      ['ts', '-verify', '-digest', stages.pickup.manifestHash, '-in', 'token', '-CAfile', 'root'],
+      { token: readToken(services, timestamps[0]), root: AUTHORITY_CERTIFICATE_PEM },
+    );
+    expect(stdout).toContain('Verification: OK');
+  });
+
+  it('records the genTime of the token', async () => {
+    const { services, requestAndWait, getTimestamp } = await createScenario();
+
+    await requestAndWait();
+
+    const timestamp = await getTimestamp();
+    expect(timestamp).toMatchObject({
+      status: 'granted',
+      genTime: readGenTime(readToken(services, timestamp)),
+    });
+  });
+
+  it('adds a timestamped event that names the set', async () => {
+    const { requestAndWait, getRecord } = await createScenario();
+
+    await requestAndWait();
+
+    expect((await getRecord()).events.at(-1)).toMatchObject({
+      type: 'timestamped',
+      detail: 'Pickup',
+    });
+  });
+
+  it('reports the change to subscribers', async () => {
+    const { services, target, requestAndWait } = await createScenario();
+    const listener = jest.fn();
+    services.context.changes.subscribe(listener);
+
+    await requestAndWait();
+
+    expect(listener).toHaveBeenCalledWith({ rentalId: target.rentalId });
+  });
+
+  it('is never sent again', async () => {
+    const { requestSpy, requestAndWait } = await createScenario();
+    await requestAndWait();
+
+    await requestAndWait();
+
+    expect(requestSpy).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('an unsuccessful request', () => {
+  it('is pending and unsent while offline', async () => {
+    const { requestSpy, requestAndWait, getTimestamp } = await createScenario({ isOnline: false });
+
+    await requestAndWait();
+
+    expect((await getTimestamp()).status).toBe('pending');
+    expect(requestSpy).not.toHaveBeenCalled();
+  });
+
+  it('is pending when the authority stays silent', async () => {
+    const { requestAndWait, getTimestamp } = await createScenario({ authority: 'silent' });
+
+    await requestAndWait();
+
+    expect(await getTimestamp()).toMatchObject({ status: 'pending', error: null });
+  });
+
+  it('is failed with the message when the authority refuses', async () => {
+    const { requestAndWait, getTimestamp } = await createScenario({ authority: 'refuse' });
+
+    await requestAndWait();
+
+    expect(await getTimestamp()).toMatchObject({
+      status: 'failed',
+      error: expect.stringContaining('refused'),
+      tokenPath: null,
+    });
+  });
+
+  it('loses its error when a retry is granted', async () => {
+    const { services, requestAndWait, getTimestamp } = await createScenario({
+      authority: 'refuse',
+    });
+    await requestAndWait();
+    services.conditions.update({ authority: 'grant' });
+
+    await requestAndWait();
+
+    expect(await getTimestamp()).toMatchObject({ status: 'granted', error: null });
+  });
+
+  it('is failed with the cause when the token does not fit on the disk', async () => {
+    const { services, requestAndWait, getTimestamp } = await createScenario();
+    services.conditions.update({ storage: 'full' });
+
+    await requestAndWait();
+
+    expect(await getTimestamp()).toMatchObject({
+      status: 'failed',
+      error: expect.stringContaining('out of storage'),
+    });
+  });
+});
+
+it('rejects an unfinished photo set', async () => {
+  const { services, target, getRecord } = await createScenario();
+  const returnSet = (await getRecord()).photoSets[1];
+
+  await expect(
+    requestTimestamp(services.context, { ...target, photoSetId: returnSet.id }),
+  ).rejects.toThrow(/no finished photo set/);
+});
+
+it('leaves nothing behind if the rental is deleted while the request is in flight', async () => {
+  const { services, target, requestAndWait, runDuringNextRequest } = await createScenario();
+  runDuringNextRequest(() => deleteRental(services.context, target));
+
+  await requestAndWait();
+
+  expect(existsSync(getRentalDirectory(services, target))).toBe(false);
+});
+
+it('is pending and has no token file after the process dies before the commit', async () => {
+  const { services, target } = await createScenario();
+
+  await interruptAfterCall(services, 'writeBytes', (context) => requestTimestamp(context, target));
+
+  const { timestamps } = await getRentalRecord(services.context, target.rentalId);
+  expect(timestamps[0].status).toBe('pending');
+  expect(readdirSync(`${getRentalDirectory(services, target)}/timestamps`)).toEqual([]);
+});

@@ -2,11 +2,11 @@ import { createCirclePath, createRoundedRectanglePath } from '../../src/domain/v
 import type { Lighting } from './lighting';
 import type { Ground } from './shading/shading';
 import {
-  applyBlur,
   defineGradient,
   drawGroup,
   fillPath,
   fillRectangle,
+  fillSoftPath,
   SCENE_BOUNDS,
   strokePath,
 } from './svg';
@@ -83,18 +83,14 @@ function drawSkyline(lighting: Lighting): string {
   ].join('');
 }
 
-/** An airport car park, out of focus, with the car's shadow on the ground. */
+/** An airport car park, with the car's shadow on the ground. */
 export function drawCarPark({ horizonY, bayLines, shadow }: Ground, lighting: Lighting): string {
   const asphalt = { ...SCENE_BOUNDS, y: horizonY, height: SCENE_BOUNDS.height };
   return [
     defineGradient('asphalt', lighting.asphalt, { y2: 0.55 }),
-    applyBlur(
-      'slight',
-      fillRectangle(asphalt, 'url(#asphalt)'),
-      drawGroup({ transform: `translate(0 ${horizonY})` }, drawSkyline(lighting)),
-    ),
+    fillRectangle(asphalt, 'url(#asphalt)'),
+    drawGroup({ transform: `translate(0 ${horizonY})` }, drawSkyline(lighting)),
     fillPath(bayLines, '#FFFFFF', 0.7),
-    applyBlur('wide', fillPath(shadow, '#10141F', 0.6)),
-    applyBlur('soft', fillPath(shadow, '#10141F', 0.55)),
+    fillSoftPath(shadow, '#10141F', 20, 0.72),
   ].join('');
 }

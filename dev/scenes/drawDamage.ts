@@ -1,7 +1,7 @@
 import type { SlotKey } from '../../src/domain/slots';
 import { createCirclePath, repeatPathAround } from '../../src/domain/vehiclePaths';
 import type { ZoneKey } from '../../src/domain/zones';
-import { applyBlur, drawGroup, fillPath, strokePath } from './svg';
+import { drawGroup, fillPath, fillSoftPath, strokePath } from './svg';
 
 type DamageKind = 'scuff' | 'dent' | 'chip' | 'stain';
 
@@ -21,36 +21,36 @@ export const CLOSE_UPS: Record<ZoneKey, CloseUp> = {
   bumper_front: { slotKey: 'exterior_front_left', x: 440, y: 545, zoom: 3, kind: 'scuff', damageScale: 0.8 },
   bonnet: { slotKey: 'exterior_front_left', x: 340, y: 405, zoom: 2.8, kind: 'dent', damageScale: 0.7 },
   windscreen: { slotKey: 'glass_windscreen', x: 820, y: 440, zoom: 1.7, kind: 'chip' },
-  light_front_left: { slotKey: 'exterior_front', x: 900, y: 460, zoom: 3.4, kind: 'chip', damageScale: 0.55 },
-  light_front_right: { slotKey: 'exterior_front', x: 300, y: 460, zoom: 3.4, kind: 'chip', damageScale: 0.55 },
+  light_front_left: { slotKey: 'exterior_front', x: 880, y: 480, zoom: 3.4, kind: 'chip', damageScale: 0.55 },
+  light_front_right: { slotKey: 'exterior_front', x: 320, y: 480, zoom: 3.4, kind: 'chip', damageScale: 0.55 },
 
   wing_front_left: { slotKey: 'exterior_left', x: 330, y: 435, zoom: 3.6, kind: 'scuff', damageScale: 0.7 },
   wheel_front_left: { slotKey: 'wheel_front_left', x: 600, y: 290, zoom: 1.9, kind: 'scuff', damageScale: 0.7 },
-  mirror_left: { slotKey: 'exterior_front_left', x: 790, y: 322, zoom: 5, kind: 'scuff', damageScale: 0.5 },
+  mirror_left: { slotKey: 'exterior_front_left', x: 832, y: 320, zoom: 5, kind: 'scuff', damageScale: 0.5 },
   door_front_left: { slotKey: 'glass_left', x: 400, y: 680, zoom: 2.1, kind: 'dent' },
   door_rear_left: { slotKey: 'glass_left', x: 790, y: 665, zoom: 2.1, kind: 'scuff' },
   windows_left: { slotKey: 'glass_left', x: 460, y: 430, zoom: 2.6, kind: 'chip', damageScale: 0.8 },
   sill_left: { slotKey: 'extra_sill_left', x: 380, y: 478, zoom: 2.4, kind: 'scuff', damageScale: 0.7 },
   wheel_rear_left: { slotKey: 'wheel_rear_left', x: 600, y: 290, zoom: 1.9, kind: 'scuff', damageScale: 0.7 },
-  wing_rear_left: { slotKey: 'exterior_rear_left', x: 760, y: 500, zoom: 3.2, kind: 'dent', damageScale: 0.7 },
+  wing_rear_left: { slotKey: 'exterior_rear_left', x: 700, y: 490, zoom: 3.2, kind: 'dent', damageScale: 0.7 },
 
-  bumper_rear: { slotKey: 'exterior_rear', x: 380, y: 570, zoom: 2.4, kind: 'scuff' },
-  boot_lid: { slotKey: 'exterior_rear', x: 770, y: 450, zoom: 2.6, kind: 'dent', damageScale: 0.7 },
+  bumper_rear: { slotKey: 'exterior_rear', x: 420, y: 595, zoom: 2.4, kind: 'scuff' },
+  boot_lid: { slotKey: 'exterior_rear', x: 690, y: 385, zoom: 2.6, kind: 'dent', damageScale: 0.6 },
   window_rear: { slotKey: 'glass_rear', x: 400, y: 400, zoom: 2, kind: 'chip', damageScale: 0.8 },
   light_rear_left: { slotKey: 'exterior_rear', x: 290, y: 400, zoom: 3.4, kind: 'chip', damageScale: 0.5 },
   light_rear_right: { slotKey: 'exterior_rear', x: 910, y: 400, zoom: 3.4, kind: 'chip', damageScale: 0.5 },
 
   wing_front_right: { slotKey: 'exterior_right', x: 870, y: 435, zoom: 3.6, kind: 'scuff', damageScale: 0.7 },
   wheel_front_right: { slotKey: 'wheel_front_right', x: 600, y: 290, zoom: 1.9, kind: 'scuff', damageScale: 0.7 },
-  mirror_right: { slotKey: 'exterior_front_right', x: 410, y: 322, zoom: 5, kind: 'scuff', damageScale: 0.5 },
+  mirror_right: { slotKey: 'exterior_front_right', x: 368, y: 320, zoom: 5, kind: 'scuff', damageScale: 0.5 },
   door_front_right: { slotKey: 'glass_right', x: 800, y: 680, zoom: 2.1, kind: 'dent' },
   door_rear_right: { slotKey: 'glass_right', x: 410, y: 665, zoom: 2.1, kind: 'scuff' },
   windows_right: { slotKey: 'glass_right', x: 740, y: 430, zoom: 2.6, kind: 'chip', damageScale: 0.8 },
   sill_right: { slotKey: 'extra_sill_right', x: 820, y: 478, zoom: 2.4, kind: 'scuff', damageScale: 0.7 },
   wheel_rear_right: { slotKey: 'wheel_rear_right', x: 600, y: 290, zoom: 1.9, kind: 'scuff', damageScale: 0.7 },
-  wing_rear_right: { slotKey: 'exterior_rear_right', x: 440, y: 500, zoom: 3.2, kind: 'dent', damageScale: 0.7 },
+  wing_rear_right: { slotKey: 'exterior_rear_right', x: 500, y: 490, zoom: 3.2, kind: 'dent', damageScale: 0.7 },
 
-  roof: { slotKey: 'extra_roof', x: 560, y: 420, zoom: 2, kind: 'dent' },
+  roof: { slotKey: 'extra_roof', x: 600, y: 450, zoom: 2, kind: 'dent' },
   interior: { slotKey: 'interior_front_seats', x: 720, y: 680, zoom: 2.1, kind: 'stain' },
 };
 
@@ -67,7 +67,12 @@ const CRACKS =
 
 function drawScuff(): string {
   return [
-    applyBlur('soft', strokePath('M440,470 C540,456 660,450 770,426', '#FFFFFF', 56, 0.25)),
+    fillSoftPath(
+      'M450,468 C540,446 660,440 760,428 C660,466 540,472 450,468 Z',
+      '#FFFFFF',
+      30,
+      0.25,
+    ),
     drawGroup({ transform: 'translate(0 3)' }, strokePath(DEEP_SCRATCHES, '#10141C', 4, 0.6)),
     strokePath(DEEP_SCRATCHES, '#F4F5F7', 4),
     strokePath(FINE_SCRATCHES, '#F4F5F7', 1.8, 0.8),
@@ -78,10 +83,23 @@ function drawScuff(): string {
 
 function drawDent(): string {
   return [
-    applyBlur(
-      'soft',
-      fillPath('M460,460 C470,370 690,340 740,430 C680,410 560,470 460,460 Z', '#050A18', 0.5),
-      fillPath('M478,482 C570,486 670,428 742,446 C720,530 540,552 478,482 Z', '#FFFFFF', 0.42),
+    fillSoftPath(
+      'M470,446 C510,392 660,376 730,406 C640,404 560,430 470,446 Z',
+      '#050A18',
+      44,
+      0.36,
+    ),
+    fillSoftPath(
+      'M500,506 C580,502 660,478 730,470 C680,510 580,526 500,506 Z',
+      '#FFFFFF',
+      40,
+      0.26,
+    ),
+    fillSoftPath(
+      'M500,464 C560,436 640,422 716,424 C640,438 580,460 500,464 Z',
+      '#050A18',
+      14,
+      0.3,
     ),
     strokePath('M530,470 C580,466 630,446 680,438', '#F4F5F7', 3, 0.85),
   ].join('');
@@ -89,7 +107,7 @@ function drawDent(): string {
 
 function drawChip(): string {
   return [
-    applyBlur('soft', fillPath(createCirclePath(600, 450, 34), '#FFFFFF', 0.4)),
+    fillSoftPath(createCirclePath(600, 450, 20), '#FFFFFF', 24, 0.4),
     strokePath(CRACKS, '#0A0F1A', 5, 0.4),
     strokePath(CRACKS, '#F4F9FF', 2.4),
     strokePath(repeatPathAround('M604,440 L612,418 L624,424', CENTER, 7), '#F4F9FF', 1.6, 0.85),
@@ -99,11 +117,7 @@ function drawChip(): string {
 
 function drawStain(): string {
   const stain = `M490,450 C480,400 560,396 600,410 C660,386 730,420 700,456 C720,500 630,510 590,494 C540,512 494,490 490,450 Z ${createCirclePath(748, 470, 13)} ${createCirclePath(458, 480, 9)}`;
-  return applyBlur(
-    'slight',
-    fillPath(stain, '#4A2E14', 0.45),
-    strokePath(stain, '#3A220C', 5, 0.4),
-  );
+  return fillSoftPath(stain, '#4A2E14', 6, 0.5) + strokePath(stain, '#3A220C', 4, 0.25);
 }
 
 const DAMAGE_PAINTERS = { scuff: drawScuff, dent: drawDent, chip: drawChip, stain: drawStain };

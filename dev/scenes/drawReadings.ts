@@ -2,7 +2,7 @@ import { DIAL_CENTER } from '../../src/components/vehicle/drawings/gauges';
 import type { SlotKey } from '../../src/domain/slots';
 import type { PowerType } from '../../src/domain/types';
 import { createCirclePath, createRoundedRectanglePath } from '../../src/domain/vehiclePaths';
-import { applyClip, drawGroup, drawText, fillPath, strokePath } from './svg';
+import { applyMask, drawGroup, drawText, fillPath, strokePath } from './svg';
 
 /** The values that a scene prints on gauges, plates and paperwork. */
 export interface Readings {
@@ -66,8 +66,8 @@ function drawPlate({ plate }: Readings): string {
 }
 
 function drawNavigationMap(): string {
-  return applyClip(
-    'mapClip',
+  return applyMask(
+    'mapMask',
     [createRoundedRectanglePath(600, 300, 270, 150, 8)],
     fillPath('M590,290 L880,290 L880,460 L590,460 Z', '#DDE8DC'),
     fillPath('M800,460 C810,410 840,390 880,380 L880,460 Z', '#A9CDEE'),

@@ -16,13 +16,12 @@ import { drawTint, LIGHTINGS } from './lighting';
 import { paintDrawing, type PaintOptions, paintShading } from './paintDrawing';
 import { DRAWING_SHADINGS } from './shading/drawingShadings';
 import {
-  applyBlur,
   createElement,
-  defineBlurFilters,
   defineGradient,
   drawGroup,
   fillPath,
   fillRectangle,
+  fillSoftPath,
   SCENE_BOUNDS,
 } from './svg';
 
@@ -48,6 +47,7 @@ const PIXEL_SIZES = {
   portrait: { width: 1200, height: 1600 },
 };
 
+const SUNLIGHT_PATCH = 'M-40,-100 L760,-390 L1240,-390 L1240,-60 L-40,380 Z';
 const DESK_COLORS = ['#D9B68A', '#B98B5C'];
 const CABIN_COLORS = ['#A9AFBA', '#6C7381'];
 
@@ -59,11 +59,8 @@ function drawSurface(slotKey: SlotKey, drawing: Drawing, paintColor: string): st
   return [
     defineGradient('surface', colors),
     fillRectangle(SCENE_BOUNDS, 'url(#surface)'),
-    applyBlur(
-      'wide',
-      fillPath('M-40,-100 L760,-390 L1240,-390 L1240,-60 L-40,380 Z', '#FFFFFF', 0.14),
-      drawGroup({ transform: 'translate(8 22)' }, fillPath(drawing.subject, '#000000', 0.5)),
-    ),
+    fillPath(SUNLIGHT_PATCH, '#FFFFFF', 0.1),
+    drawGroup({ transform: 'translate(6 16)' }, fillSoftPath(drawing.subject, '#000000', 18, 0.25)),
   ].join('');
 }
 
@@ -117,7 +114,6 @@ export function drawScene(scene: SceneOptions): string {
       'stroke-linecap': 'round',
       'stroke-linejoin': 'round',
     },
-    defineBlurFilters(),
     picture,
     drawTint(options.lighting),
   );

@@ -1,7 +1,15 @@
 import type { Drawing, DrawingPart, PartRole } from '../../src/components/vehicle/drawings/drawing';
 import type { Lighting } from './lighting';
 import { DETAIL_COLORS, type Shading } from './shading/shading';
-import { applyBlur, applyClip, createElement, defineGradient, fillPath, strokePath } from './svg';
+import {
+  drawGroup,
+  fillSoftPath,
+  applyMask,
+  createElement,
+  defineGradient,
+  fillPath,
+  strokePath,
+} from './svg';
 
 type LineRole = 'seam' | 'marking' | 'guide';
 type AreaRole = Exclude<PartRole, LineRole>;
@@ -13,6 +21,12 @@ export interface PaintOptions {
   lighting: Lighting;
 }
 
+const SHADOW_COLORS = ['#D9DBDF', '#B5B8C0', '#9498A3', '#777C89'];
+const HIGHLIGHT_COLORS = ['#1A1B1C', '#333537'];
+const BAND_FEATHER_WIDTH = 14;
+const SEAM_COLOR = '#0A0F1A';
+/** Parts that have a gap or a stitched edge around them. */
+const EDGED_ROLES: PartRole[] = ['paint', 'glass', 'headlight', 'rearLight', 'plate', 'upholstery'];
 const GLASS_GLARE =
   'M430,-390 L640,-390 L500,1290 L290,1290 Z M690,-390 L740,-390 L600,1290 L550,1290 Z';
 
@@ -20,16 +34,16 @@ const GLASS_GLARE =
 function getMaterials({ paintColor, lighting }: PaintOptions): Record<AreaRole, string[]> {
   return {
     paint: [paintColor, paintColor],
-    glass: ['#3B556F', '#16222F', '#0E151E'],
+    glass: ['#4A7096', '#1B3047', '#0C1622'],
     trim: ['#25282E', '#16181C'],
     cavity: ['#111317', '#1B1D22'],
-    headlight: ['#39434F', '#B4C3D2'],
+    headlight: ['#1E2733', '#7F93A8'],
     rearLight: ['#D8262C', '#8C0F18'],
     tyre: ['#2E3137', '#1C1E22'],
     metal: ['#F6F8FA', '#CDD3DB', '#A3ABB7'],
     plate: ['#FFFFFF', '#E6E9ED'],
-    upholstery: ['#8A93A3', '#6B7484'],
-    carpet: ['#666C78', '#565B66'],
+    upholstery: ['#DCC5A4', '#C0A27C'],
+    darkLining: ['#757C89', '#606672'],
     lining: ['#DAD8D4', '#C4C2BF'],
     daylight: lighting.sky.slice(1),
     screen: ['#16233B', '#090E18'],
@@ -43,7 +57,7 @@ function paintPart({ role, path }: DrawingPart, markingColor: string): string {
     case 'guide':
       return '';
     case 'seam':
-      return strokePath(path, '#0A0F1A', 2.2, 0.5);
+      return strokePath(path, SEAM_COLOR, 2.2, 0.5);
     case 'marking':
       return strokePath(path, markingColor, 6);
     default: {
@@ -64,12 +78,18 @@ export function paintDrawing(drawing: Drawing, options: PaintOptions): string {
   return [
     ...Object.entries(getMaterials(options)).map(([role, colors]) => defineGradient(role, colors)),
     ...Object.values(drawing.parts).map((part) => paintPart(part, options.markingColor)),
-    applyClip(
-      'glassClip',
+    applyMask(
+      'glassMask',
       listPaths(drawing, (role) => role === 'glass' || role === 'screen'),
       fillPath(GLASS_GLARE, options.lighting.reflection, 0.07),
     ),
   ].join('');
+}
+
+function paintBands(paths: string[], colors: string[]): string {
+  return colors
+    .map((color, index) => fillSoftPath(paths[index] ?? '', color, BAND_FEATHER_WIDTH))
+    .join('');
 }
 
 /** The fine details, light and shade that go over a painted perspective drawing. */
@@ -77,15 +97,25 @@ export function paintShading(drawing: Drawing, shading: Shading, lighting: Light
   const details: Partial<Record<string, string>> = shading.details ?? {};
   return [
     ...Object.entries(DETAIL_COLORS).map(([name, color]) => fillPath(details[name] ?? '', color)),
-    applyClip(
-      'shadingClip',
-      listPaths(drawing, (role) => role !== 'seam' && role !== 'daylight'),
-      applyBlur(
-        'soft',
-        ...shading.shadows.map((path) => fillPath(path, '#050A18', 0.18)),
-        ...shading.highlights.map((path) => fillPath(path, lighting.reflection, 0.13)),
+    drawGroup(
+      { style: 'mix-blend-mode:multiply' },
+      applyMask(
+        'shadowMask',
+        listPaths(drawing, (role) => role !== 'seam' && role !== 'daylight'),
+        paintBands(shading.shadows, SHADOW_COLORS),
       ),
-      fillPath(shading.reflections ?? '', lighting.reflection, 0.16),
     ),
+    drawGroup(
+      { style: 'mix-blend-mode:screen' },
+      applyMask(
+        'highlightMask',
+        listPaths(drawing, (role) => role === 'paint' || role === 'upholstery'),
+        paintBands(shading.highlights, HIGHLIGHT_COLORS),
+      ),
+    ),
+    fillPath(shading.reflections ?? '', lighting.reflection, 0.16),
+    ...Object.values(drawing.parts)
+      .filter(({ role, isFillOnly }) => EDGED_ROLES.includes(role) && !isFillOnly)
+      .map(({ path }) => strokePath(path, SEAM_COLOR, 2, 0.55)),
   ].join('');
 }

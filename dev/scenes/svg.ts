@@ -2,7 +2,7 @@ import type { Rectangle } from '../../src/domain/vehiclePaths';
 
 type Attributes = Record<string, string | number | undefined>;
 
-/** Covers both orientations of a drawing, with a margin for blurring. */
+/** Covers both orientations of a drawing, with a margin. */
 export const SCENE_BOUNDS: Rectangle = { x: -40, y: -390, width: 1280, height: 1680 };
 
 function escapeXml(text: string): string {
@@ -23,15 +23,21 @@ export function drawGroup(attributes: Attributes, ...children: string[]): string
 }
 
 export function fillPath(path: string, fill: string, opacity?: number): string {
-  return createElement('path', { d: path, fill, opacity, 'fill-rule': 'evenodd' });
+  return createElement('path', { d: path, fill, 'fill-opacity': opacity, 'fill-rule': 'evenodd' });
 }
 
 export function strokePath(path: string, stroke: string, width: number, opacity?: number): string {
-  return createElement('path', { d: path, fill: 'none', stroke, 'stroke-width': width, opacity });
+  return createElement('path', {
+    d: path,
+    fill: 'none',
+    stroke,
+    'stroke-width': width,
+    'stroke-opacity': opacity,
+  });
 }
 
-export function fillRectangle(rectangle: Rectangle, fill: string, opacity?: number): string {
-  return createElement('rect', { ...rectangle, fill, opacity });
+export function fillRectangle(rectangle: Rectangle, fill: string): string {
+  return createElement('rect', { ...rectangle, fill });
 }
 
 export function drawText(text: string, attributes: Attributes): string {
@@ -47,33 +53,31 @@ export function defineGradient(id: string, colors: string[], attributes: Attribu
   return createElement('linearGradient', { id, x2: 0, y2: 1, ...attributes }, ...stops);
 }
 
-const BLUR_RADII = { slight: 2.5, soft: 9, wide: 26 };
+const FEATHER_STEP_COUNT = 7;
 
-export function defineBlurFilters(): string {
-  return Object.entries(BLUR_RADII)
-    .map(([id, radius]) =>
-      createElement(
-        'filter',
-        {
-          id,
-          filterUnits: 'userSpaceOnUse',
-          ...SCENE_BOUNDS,
-          'color-interpolation-filters': 'sRGB',
-        },
-        createElement('feGaussianBlur', { stdDeviation: radius }),
-      ),
-    )
-    .join('');
+/**
+ * `path` in `color`, fading out over `featherWidth` beyond its edge. Stacked strokes replace
+ * a blur filter, which makes a scene about nine times slower to render in sharp.
+ */
+export function fillSoftPath(
+  path: string,
+  color: string,
+  featherWidth: number,
+  opacity?: number,
+): string {
+  const strokes = Array.from({ length: FEATHER_STEP_COUNT }, (_, index) => {
+    const remainingStepCount = FEATHER_STEP_COUNT - index;
+    const width = (2 * featherWidth * remainingStepCount) / FEATHER_STEP_COUNT;
+    return strokePath(path, color, width, 1 / (remainingStepCount + 1));
+  });
+  return drawGroup({ opacity }, ...strokes, fillPath(path, color));
 }
 
-export function applyBlur(strength: keyof typeof BLUR_RADII, ...children: string[]): string {
-  return drawGroup({ filter: `url(#${strength})` }, ...children);
-}
-
-export function applyClip(id: string, paths: string[], ...children: string[]): string {
-  const shapes = paths.map((d) => createElement('path', { d, 'clip-rule': 'evenodd' }));
+/** Limits `children` to the union of `paths`. sharp does not unite the shapes of a clip path. */
+export function applyMask(id: string, paths: string[], ...children: string[]): string {
+  const shapes = paths.map((path) => fillPath(path, '#FFFFFF'));
   return (
-    createElement('clipPath', { id }, ...shapes) +
-    drawGroup({ 'clip-path': `url(#${id})` }, ...children)
+    createElement('mask', { id, maskUnits: 'userSpaceOnUse', ...SCENE_BOUNDS }, ...shapes) +
+    drawGroup({ mask: `url(#${id})` }, ...children)
   );
 }

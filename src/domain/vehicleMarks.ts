@@ -8,7 +8,7 @@ import {
   type Rectangle,
 } from './vehiclePaths';
 import { ZONE_SHAPES } from './vehicleZoneShapes';
-import type { ZoneKey } from './zones';
+import { ZONE_KEYS, type ZoneKey } from './zones';
 
 export interface MarkPosition<Mark> extends Point {
   mark: Mark;
@@ -17,11 +17,15 @@ export interface MarkPosition<Mark> extends Point {
   leaderTarget: Point | null;
 }
 
-const MAX_MARK_RADIUS = 14;
+const MARK_RADIUS = 14;
+/** Used once any zone has more than `MAX_UNCROWDED_MARK_COUNT` marks, so that more fit inside it. */
+const CROWDED_MARK_RADIUS = 11.5;
+const MAX_UNCROWDED_MARK_COUNT = 3;
 /** Marks shrink so that together they cover at most this share of the diagram. */
 const MAX_COVERAGE = 0.14;
 /** Between centres, in radii. More than 2, since a square mark's corners exceed its radius. */
 const MARK_SPACING = 2.2;
+const ROUNDING_TOLERANCE = 0.01;
 /** The extra distance that a mark accepts in order to stay inside its zone. */
 const OUTSIDE_ZONE_PENALTY = 60;
 
@@ -52,12 +56,15 @@ function isInside({ x, y }: Point, area: Rectangle): boolean {
   return x >= area.x && x <= area.x + area.width && y >= area.y && y <= area.y + area.height;
 }
 
-function getMarkRadius(markCount: number): number {
-  const areaPerMark = (DIAGRAM_SIZE.width * DIAGRAM_SIZE.height * MAX_COVERAGE) / markCount;
-  return Math.min(MAX_MARK_RADIUS, Math.sqrt(areaPerMark / Math.PI));
+function getMarkRadius(zones: ZoneKey[]): number {
+  const isCrowded = ZONE_KEYS.some(
+    (zone) => zones.filter((other) => other === zone).length > MAX_UNCROWDED_MARK_COUNT,
+  );
+  const areaPerMark = (DIAGRAM_SIZE.width * DIAGRAM_SIZE.height * MAX_COVERAGE) / zones.length;
+  return Math.min(isCrowded ? CROWDED_MARK_RADIUS : MARK_RADIUS, Math.sqrt(areaPerMark / Math.PI));
 }
 
-/** The candidate positions of `zone`: a grid through its anchor that covers the diagram. */
+/** A grid through the anchor of `zone` that covers the diagram, best position first. */
 function listCandidates(zone: ZoneKey, spacing: number): Point[] {
   const { anchor, area } = ZONE_SHAPES[zone];
   const margin = spacing / 2;
@@ -83,20 +90,29 @@ function listCandidates(zone: ZoneKey, spacing: number): Point[] {
 export function getMarkPositions<Mark extends { zone: ZoneKey }>(
   marks: Mark[],
 ): MarkPosition<Mark>[] {
-  const radius = getMarkRadius(marks.length);
+  const zones = marks.map(({ zone }) => zone);
+  const radius = getMarkRadius(zones);
   const spacing = radius * MARK_SPACING;
-  const occupied = marks.map(({ zone }) => ZONE_SHAPES[zone].anchor);
-  const isFree = (point: Point) =>
-    occupied.every((other) => getDistance(point, other) > spacing * 0.999);
+  const occupied = [...new Set(zones)].map((zone) => ZONE_SHAPES[zone].anchor);
+  const remainingCandidates = new Map<ZoneKey, Point[]>();
+
+  function reservePosition(zone: ZoneKey): Point {
+    const candidates = remainingCandidates.get(zone) ?? listCandidates(zone, spacing);
+    const index = candidates.findIndex((candidate) =>
+      occupied.every((other) => getDistance(candidate, other) > spacing - ROUNDING_TOLERANCE),
+    );
+    const point = candidates[index];
+    if (!point) {
+      throw new Error(`No free position in zone ${zone} for ${marks.length} marks`);
+    }
+    remainingCandidates.set(zone, candidates.slice(index + 1));
+    occupied.push(point);
+    return point;
+  }
 
   return marks.map((mark, index) => {
     const { anchor, area } = ZONE_SHAPES[mark.zone];
-    const isFirstInZone = marks.findIndex(({ zone }) => zone === mark.zone) === index;
-    const point = isFirstInZone ? anchor : listCandidates(mark.zone, spacing).find(isFree);
-    if (!point) {
-      throw new Error(`No free position for mark index ${index} of ${marks.length}`);
-    }
-    occupied.push(point);
+    const point = zones.indexOf(mark.zone) === index ? anchor : reservePosition(mark.zone);
     return { ...point, mark, radius, leaderTarget: isInside(point, area) ? null : anchor };
   });
 }

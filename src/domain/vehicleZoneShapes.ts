@@ -65,12 +65,12 @@ function defineBumperShape(topPath: string, sidePath: string, anchor: Anchor, ed
 // prettier-ignore
 function definePairedShapes(side: Side) {
   return {
-    headlight: defineTopShape(TOP_VIEW.headlight, [-52, 42], [-78, 26, -30, 68], side),
-    mirror: defineTopShape(TOP_VIEW.mirror, [-84, 142], [-104, 112, -62, 160], side),
+    headlight: defineTopShape(TOP_VIEW.headlight, [-52, 42], [-100, 26, -42, 72], side),
+    mirror: defineTopShape(TOP_VIEW.mirror, [-83, 138], [-104, 112, -62, 160], side),
     rearLight: defineTopShape(TOP_VIEW.rearLight, [-54, 384], [-78, 366, -34, 398], side),
     frontWing: defineSideShape(SIDE_VIEW.frontWing, [92, 46], [26, 26, 126, 62], side),
     frontWheel: defineSideShape(SIDE_VIEW.frontWheel.tyre, [84, 91], [48, 62, 120, 128], side),
-    frontDoor: defineSideShape(SIDE_VIEW.frontDoor, [174, 66], [126, 41, 230, 88], side),
+    frontDoor: defineSideShape(SIDE_VIEW.frontDoor, [178, 66], [126, 41, 230, 88], side),
     rearDoor: defineSideShape(SIDE_VIEW.rearDoor, [266, 64], [230, 41, 304, 88], side),
     windows: defineSideShape(SIDE_VIEW.windows, [234, 23], [160, -8, 328, 41], side),
     sill: defineSideShape(SIDE_VIEW.sill, [212, 102], [120, 88, 304, 128], side),
@@ -85,7 +85,7 @@ const RIGHT = definePairedShapes('right');
 // prettier-ignore
 export const ZONE_SHAPES: Record<ZoneKey, ZoneShape> = {
   bumper_front: defineBumperShape(TOP_VIEW.frontBumper, SIDE_VIEW.frontBumper, [0, 11], [-190, -20, 190, 26]),
-  bonnet: defineTopShape(TOP_VIEW.bonnet, [0, 66], [-30, 26, 30, 106]),
+  bonnet: defineTopShape(TOP_VIEW.bonnet, [0, 66], [-42, 26, 42, 106]),
   windscreen: defineTopShape(TOP_VIEW.windscreen, [0, 139], [-60, 106, 60, 176]),
   light_front_left: LEFT.headlight,
   light_front_right: RIGHT.headlight,

@@ -6,7 +6,7 @@ import { useDiagramColors } from '../../design-system/diagramColors';
 import {
   DIAGRAM_LABELS,
   DIAGRAM_PARTS,
-  getMarkPositions,
+  type MarkPosition,
   ZONE_SHAPES,
 } from '../../domain/vehicleGeometry';
 import type { ZoneKey } from '../../domain/zones';
@@ -67,13 +67,16 @@ export function LabelLayer({ orientation }: { orientation: DiagramOrientation })
 }
 
 interface MarkLayerProps {
-  marks: DiagramMark[];
+  markPositions: MarkPosition<DiagramMark>[];
   orientation: DiagramOrientation;
 }
 
-export const MarkLayer = memo(function MarkLayerView({ marks, orientation }: MarkLayerProps) {
+export const MarkLayer = memo(function MarkLayerView({
+  markPositions,
+  orientation,
+}: MarkLayerProps) {
   const { colors } = useTheme();
-  const positions = getMarkPositions(marks).map((position) => ({
+  const positions = markPositions.map((position) => ({
     ...position,
     ...orientPoint(position, orientation),
     leaderTarget: position.leaderTarget && orientPoint(position.leaderTarget, orientation),

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
 import { fitSize } from '../../domain/photoGeometry';
-import { ZONE_SHAPES } from '../../domain/vehicleGeometry';
-import { ZONE_KEYS, type ZoneKey } from '../../domain/zones';
+import { getMarkPositions, type MarkPosition, ZONE_SHAPES } from '../../domain/vehicleGeometry';
+import type { Rectangle } from '../../domain/vehiclePaths';
+import { ZONE_KEYS, type ZoneKey, ZONES } from '../../domain/zones';
 import { useMeasuredSize } from '../layout/useMeasuredSize';
 import { CarLayer, LabelLayer, MarkLayer, ZoneHighlight } from './DiagramLayers';
 import {
@@ -23,9 +24,33 @@ interface VehicleDiagramProps {
   onZonePress?(zone: ZoneKey): void;
 }
 
-function getTouchTargetStyle(zone: ZoneKey, orientation: DiagramOrientation): ViewStyle {
+interface TouchTarget {
+  zone: ZoneKey;
+  label: string;
+  area: Rectangle;
+}
+
+/** Every zone and, above them, each mark that overflowed its zone and so covers another. */
+function listTouchTargets(markPositions: MarkPosition<DiagramMark>[]): TouchTarget[] {
+  const marks = markPositions.map(({ mark }) => mark);
+  const zoneTargets = ZONE_KEYS.map((zone) => ({
+    zone,
+    label: describeZone(zone, marks),
+    area: ZONE_SHAPES[zone].area,
+  }));
+  const markTargets = markPositions
+    .filter(({ leaderTarget }) => leaderTarget !== null)
+    .map(({ mark, x, y, radius }) => ({
+      zone: mark.zone,
+      label: `Damage ${mark.number}, ${ZONES[mark.zone].label}`,
+      area: { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius },
+    }));
+  return [...zoneTargets, ...markTargets];
+}
+
+function getTouchTargetStyle(target: TouchTarget, orientation: DiagramOrientation): ViewStyle {
   const size = getOrientedSize(orientation);
-  const area = orientRectangle(ZONE_SHAPES[zone].area, orientation);
+  const area = orientRectangle(target.area, orientation);
   return {
     position: 'absolute',
     left: `${(area.x / size.width) * 100}%`,
@@ -40,6 +65,7 @@ export function VehicleDiagram(props: VehicleDiagramProps) {
   const { marks, orientation, selectedZone, onZonePress } = props;
   const { size: bounds, onLayout } = useMeasuredSize();
   const [pressedZone, setPressedZone] = useState<ZoneKey | null>(null);
+  const markPositions = useMemo(() => getMarkPositions(marks), [marks]);
   const size = getOrientedSize(orientation);
   const highlightedZone = pressedZone ?? selectedZone;
   const markedZones = ZONE_KEYS.filter((zone) => marks.some((mark) => mark.zone === zone));
@@ -57,19 +83,19 @@ export function VehicleDiagram(props: VehicleDiagramProps) {
               {highlightedZone && <ZoneHighlight zone={highlightedZone} isSelected />}
             </G>
             <LabelLayer orientation={orientation} />
-            <MarkLayer marks={marks} orientation={orientation} />
+            <MarkLayer markPositions={markPositions} orientation={orientation} />
           </Svg>
         </View>
         {onZonePress &&
-          ZONE_KEYS.map((zone) => (
+          listTouchTargets(markPositions).map((target) => (
             <Pressable
-              key={zone}
+              key={target.label}
               role="button"
-              aria-label={describeZone(zone, marks)}
-              onPress={() => onZonePress(zone)}
-              onPressIn={() => setPressedZone(zone)}
+              aria-label={target.label}
+              onPress={() => onZonePress(target.zone)}
+              onPressIn={() => setPressedZone(target.zone)}
               onPressOut={() => setPressedZone(null)}
-              style={getTouchTargetStyle(zone, orientation)}
+              style={getTouchTargetStyle(target, orientation)}
             />
           ))}
       </View>

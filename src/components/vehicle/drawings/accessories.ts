@@ -26,7 +26,7 @@ const SPARE_TYRE = createCirclePath(SPARE_CENTER.x, SPARE_CENTER.y, 330);
 export const SPARE_WHEEL: Drawing = {
   subject: SPARE_TYRE,
   parts: {
-    well: { role: 'carpet', path: createRoundedRectanglePath(90, 80, 1020, 740, 120) },
+    well: { role: 'darkLining', path: createRoundedRectanglePath(90, 80, 1020, 740, 120) },
     tyre: { role: 'tyre', path: SPARE_TYRE },
     tread: { role: 'seam', path: repeatPathAround('M470,122 L476,150', SPARE_CENTER, 40) },
     rim: { role: 'metal', path: createCirclePath(470, 450, 220) },
@@ -73,7 +73,7 @@ export const KEYS: Drawing = {
     blade: { role: 'metal', path: KEY_BLADE },
     groove: { role: 'seam', path: 'M482,616 L482,780' },
     fob: { role: 'trim', path: KEY_FOB },
-    buttons: { role: 'upholstery', path: `${createRoundedRectanglePath(412, 322, 156, 104, 26)} ${createRoundedRectanglePath(412, 446, 156, 104, 26)}` },
+    buttons: { role: 'darkLining', path: `${createRoundedRectanglePath(412, 322, 156, 104, 26)} ${createRoundedRectanglePath(412, 446, 156, 104, 26)}` },
     padlocks: { role: 'marking', path: `${createRoundedRectanglePath(466, 370, 48, 36, 6)} M475,370 L475,358 C475,338 505,338 505,358 L505,370 ${createRoundedRectanglePath(466, 494, 48, 36, 6)} M475,494 L475,480 C475,460 503,460 505,476` },
   },
 };

@@ -11,7 +11,7 @@ export const DASHBOARD: Drawing = {
     windscreen: { role: 'daylight', path: 'M170,40 C420,10 780,10 1030,40 Q1056,44 1066,70 L1160,300 C960,262 780,250 600,250 C420,250 240,262 40,300 L134,70 Q144,44 170,40 Z' },
     mirror: { role: 'trim', path: `${createRoundedRectanglePath(505, 66, 190, 60, 26)} M590,66 L590,18 L610,18 L610,66 Z` },
     footwell: { role: 'cavity', path: 'M-40,600 L1240,600 L1240,1290 L-40,1290 Z', isFillOnly: true },
-    fascia: { role: 'upholstery', path: 'M-40,320 C200,266 400,250 600,250 C800,250 1000,266 1240,320 L1240,720 C1100,716 980,704 880,700 L600,700 C420,704 200,716 -40,720 Z', isFillOnly: true },
+    fascia: { role: 'darkLining', path: 'M-40,320 C200,266 400,250 600,250 C800,250 1000,266 1240,320 L1240,720 C1100,716 980,704 880,700 L600,700 C420,704 200,716 -40,720 Z', isFillOnly: true },
     cluster: { role: 'screen', path: 'M190,470 C190,380 230,350 330,350 C430,350 470,380 470,470 Z', isFillOnly: true },
     dials: { role: 'marking', path: 'M232,450 C214,384 318,372 312,438 M348,438 C342,372 446,384 428,450' },
     fasciaEdges: { role: 'seam', path: 'M-40,430 L128,420 M-40,720 L215,712 M445,704 L590,700 M880,700 C980,704 1100,716 1240,720 M880,412 L1240,430 M530,412 L590,410' },

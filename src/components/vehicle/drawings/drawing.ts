@@ -16,7 +16,7 @@ export type PartRole =
   | 'metal'
   | 'plate'
   | 'upholstery'
-  | 'carpet'
+  | 'darkLining'
   | 'lining'
   | 'daylight'
   | 'screen'

@@ -17,8 +17,8 @@ import { updateStageDetails } from '../../src/services/stages/updateStageDetails
 import { requestTimestamp } from '../../src/services/timestamps/requestTimestamp';
 import { waitForTimestamps } from '../../src/services/timestamps/waitForTimestamps';
 import type { FakeFilePicker } from '../../test/fakes/fakeFilePicker';
+import { encodeScene } from '../node/encodeScene';
 import { listSamplePhotos } from '../node/samplePhotos';
-import { drawScene } from '../scenes/drawScene';
 import type { ManualClock } from '../shared/manualClock';
 
 const PHOTO_SIZE = { width: 1280, height: 960 };
@@ -36,6 +36,8 @@ interface SampleCar {
   /** The default is the colour of the car that the preview's camera shows. */
   paintColor?: string;
   location: Coordinates;
+  /** Shown on the dashboard in the photos, and recorded by `setDetails`. */
+  readings?: Partial<Record<StageKind, { odometerReading: number; energyLevelPercent: number }>>;
 }
 
 function toSlotTarget(slotKey: SlotKey): PhotoTarget {
@@ -106,13 +108,14 @@ export class SampleRecorder {
     });
   }
 
-  async setDetails(stageKind: StageKind, details: Partial<StageFieldsInput>): Promise<void> {
+  async setDetails(stageKind: StageKind, details?: Partial<StageFieldsInput>): Promise<void> {
     const fields: StageFieldsInput = {
       odometerReading: null,
       odometerUnit: 'km',
       energyLevelPercent: null,
       handoverMethod: null,
       note: '',
+      ...this.car.readings?.[stageKind],
       ...details,
     };
     await updateStageDetails(this.device.context, { rentalId: this.rentalId, stageKind, fields });
@@ -150,19 +153,20 @@ export class SampleRecorder {
     });
   }
 
+  /** Writes the photo that a camera would deliver and returns its temporary path. */
   private async drawPhoto(stageKind: StageKind, slotKey: SlotKey, zone: ZoneKey | null = null) {
-    const {
-      paintColor,
-      fields: { powerType },
-    } = this.car;
+    const { files } = this.device.context.platform;
+    const { fields, paintColor, readings } = this.car;
+    const path = `${files.cacheDirectory}/${nanoid()}.jpg`;
     const samplePhotos = await listSamplePhotos();
-    const source =
-      samplePhotos[SLOT_KEYS.indexOf(slotKey) % samplePhotos.length] ??
-      Buffer.from(
-        drawScene({ slotKey, stageKind, zone, powerType, paintColor, orientation: 'landscape' }),
-      );
-    const path = `${this.device.context.platform.files.cacheDirectory}/${nanoid()}.jpg`;
-    await sharp(source).autoOrient().resize(PHOTO_SIZE).jpeg({ quality: 85 }).toFile(path);
+    const samplePhoto = samplePhotos[SLOT_KEYS.indexOf(slotKey) % samplePhotos.length];
+    if (samplePhoto) {
+      await sharp(samplePhoto).autoOrient().resize(PHOTO_SIZE).jpeg().toFile(path);
+    } else {
+      const car = { paintColor, powerType: fields.powerType, ...readings?.[stageKind] };
+      const scene = { ...car, slotKey, stageKind, zone, orientation: 'landscape' } as const;
+      await files.writeBytes(path, await encodeScene(scene, PHOTO_SIZE.width));
+    }
     return path;
   }
 }

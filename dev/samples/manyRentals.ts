@@ -9,10 +9,10 @@ const DAYS_BETWEEN_RENTALS = 4;
 
 const CARS = [
   { vehicleLabel: 'Renault Clio', company: 'Tejo Rent', paintColor: '#C9772B' },
-  { vehicleLabel: 'Toyota Corolla', company: 'Thistle Car Hire', paintColor: '#D9DCE0' },
+  { vehicleLabel: 'Toyota Corolla', company: 'Liffey Car Hire', paintColor: '#D9DCE0' },
   { vehicleLabel: 'Peugeot 208', company: 'Ilha Cars', paintColor: '#2B5FA8' },
   { vehicleLabel: 'Seat Leon', company: 'Tejo Rent', paintColor: '#A3262A' },
-  { vehicleLabel: 'Ford Focus', company: 'Thistle Car Hire', paintColor: '#2F5D50' },
+  { vehicleLabel: 'Ford Focus', company: 'Liffey Car Hire', paintColor: '#2F5D50' },
 ];
 
 export async function recordManyRentals(device: SampleDevice): Promise<void> {

@@ -14,13 +14,17 @@ async function recordReturnedRental(device: SampleDevice): Promise<void> {
   device.clock.setTime(getSampleTime(-47, 14, 5));
   const recorder = await SampleRecorder.create(device, {
     paintColor: '#A3262A',
-    location: { lat: 55.94652, lon: -3.35871 },
+    location: { lat: 53.42718, lon: -6.23692 },
+    readings: {
+      pickup: { odometerReading: 9412, energyLevelPercent: 96 },
+      return: { odometerReading: 10146, energyLevelPercent: 81 },
+    },
     fields: {
       vehicleLabel: 'Red Kia Niro',
-      plate: 'SN75 KXD',
-      company: 'Thistle Car Hire',
-      pickupPlace: 'Edinburgh Airport',
-      agreementNumber: 'TH-204417',
+      plate: '252-D-20418',
+      company: 'Liffey Car Hire',
+      pickupPlace: 'Dublin Airport',
+      agreementNumber: 'LF-204417',
       plannedReturn: getSampleDate(-41),
       powerType: 'electric',
     },
@@ -31,11 +35,7 @@ async function recordReturnedRental(device: SampleDevice): Promise<void> {
     'bumper_rear',
     'Scuffed paint, about 8 cm.',
   );
-  await recorder.setDetails('pickup', {
-    odometerReading: 9412,
-    odometerUnit: 'miles',
-    energyLevelPercent: 92,
-  });
+  await recorder.setDetails('pickup');
   await recorder.finish('pickup');
 
   device.clock.setTime(getSampleTime(-41, 9, 40));
@@ -46,9 +46,6 @@ async function recordReturnedRental(device: SampleDevice): Promise<void> {
   await recorder.importPhoto('return', 'interior_boot');
   await recorder.takeDamagePhoto('return', 'bumper_rear', 'The same scuff.', mark.damageMarkId);
   await recorder.setDetails('return', {
-    odometerReading: 9868,
-    odometerUnit: 'miles',
-    energyLevelPercent: 81,
     handoverMethod: 'keyDrop',
     note: 'Desk closed. Left in bay 14 with both cables in the boot.',
   });
@@ -68,6 +65,7 @@ async function recordCurrentRental(device: SampleDevice): Promise<void> {
   device.clock.setTime(getSampleTime(-5, 10, 42));
   const recorder = await SampleRecorder.create(device, {
     location: SIMULATED_COORDINATES,
+    readings: { pickup: { odometerReading: 18204, energyLevelPercent: 92 } },
     fields: {
       vehicleLabel: 'VW Golf',
       plate: 'BD-47-QL',
@@ -85,8 +83,6 @@ async function recordCurrentRental(device: SampleDevice): Promise<void> {
   );
   await recorder.takeDamagePhoto('pickup', 'wheel_rear_right', 'Kerb marks on the rim.');
   await recorder.setDetails('pickup', {
-    odometerReading: 18204,
-    energyLevelPercent: 100,
     note: 'Showed both marks to the agent at the desk.',
   });
   await recorder.finish('pickup');

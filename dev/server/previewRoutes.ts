@@ -30,6 +30,8 @@ const ROUTES = new Map<string, (parameter: string) => Promise<Uint8Array | strin
 
 /** Serves what the browser's stand-ins need from the disk, and passes other requests to Metro. */
 export function addPreviewRoutes(metroMiddleware: Middleware): Middleware {
+  // Built ahead, so that the first load is quick. A request repeats a failed build and reports it.
+  getSampleArchive('standard').catch(() => {});
   return (request, response, next) => {
     const [, prefix, key = '', parameter = ''] = (request.url ?? '').split('/');
     const route = prefix === 'preview' && ROUTES.get(key);

@@ -1,5 +1,6 @@
 .shell {
   display: flex;
+  width: 100vw;
   height: 100vh;
   background: radial-gradient(circle at 60% 35%, #f8f9fb, #d9dfea);
   color: #112552;

@@ -31,7 +31,7 @@ async function buildPdf(installPolyfills) {
     await writeReport(input, {
       fontLoader: services.platform.fontLoader,
       loadPhotoJpeg: async () => jpeg,
-      write: async (chunk) => void chunks.push(chunk),
+      write: async (chunk) => chunks.push(chunk),
     });
   });
   return Buffer.concat(chunks);

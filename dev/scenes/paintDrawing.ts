@@ -2,7 +2,6 @@ import type { Drawing, DrawingPart, PartRole } from '../../src/components/vehicl
 import type { Lighting } from './lighting';
 import { DETAIL_COLORS, type Shading } from './shading/shading';
 import {
-  drawGroup,
   fillSoftPath,
   applyMask,
   createElement,
@@ -21,8 +20,6 @@ export interface PaintOptions {
   lighting: Lighting;
 }
 
-const SHADOW_COLORS = ['#D9DBDF', '#B5B8C0', '#9498A3', '#777C89'];
-const HIGHLIGHT_COLORS = ['#1A1B1C', '#333537'];
 const BAND_FEATHER_WIDTH = 14;
 const SEAM_COLOR = '#0A0F1A';
 /** Parts that have a gap or a stitched edge around them. */
@@ -86,32 +83,20 @@ export function paintDrawing(drawing: Drawing, options: PaintOptions): string {
   ].join('');
 }
 
-function paintBands(paths: string[], colors: string[]): string {
-  return colors
-    .map((color, index) => fillSoftPath(paths[index] ?? '', color, BAND_FEATHER_WIDTH))
-    .join('');
-}
-
 /** The fine details, light and shade that go over a painted perspective drawing. */
 export function paintShading(drawing: Drawing, shading: Shading, lighting: Lighting): string {
   const details: Partial<Record<string, string>> = shading.details ?? {};
   return [
     ...Object.entries(DETAIL_COLORS).map(([name, color]) => fillPath(details[name] ?? '', color)),
-    drawGroup(
-      { style: 'mix-blend-mode:multiply' },
-      applyMask(
-        'shadowMask',
-        listPaths(drawing, (role) => role !== 'seam' && role !== 'daylight'),
-        paintBands(shading.shadows, SHADOW_COLORS),
-      ),
+    applyMask(
+      'shadowMask',
+      listPaths(drawing, (role) => role !== 'seam' && role !== 'daylight'),
+      ...shading.shadows.map((path) => fillSoftPath(path, '#050A18', BAND_FEATHER_WIDTH, 0.17)),
     ),
-    drawGroup(
-      { style: 'mix-blend-mode:screen' },
-      applyMask(
-        'highlightMask',
-        listPaths(drawing, (role) => role === 'paint' || role === 'upholstery'),
-        paintBands(shading.highlights, HIGHLIGHT_COLORS),
-      ),
+    applyMask(
+      'highlightMask',
+      listPaths(drawing, (role) => role === 'paint' || role === 'upholstery'),
+      ...shading.highlights.map((path) => fillSoftPath(path, '#FFFFFF', BAND_FEATHER_WIDTH, 0.1)),
     ),
     fillPath(shading.reflections ?? '', lighting.reflection, 0.16),
     ...Object.values(drawing.parts)

@@ -37,9 +37,9 @@ export function ZoneHighlight({ zone, isSelected }: { zone: ZoneKey; isSelected?
     <Path
       d={ZONE_SHAPES[zone].path}
       fill={colors.gold}
-      fillOpacity={isSelected ? 0.6 : 0.24}
-      stroke={isSelected ? colors.primary : 'none'}
-      strokeWidth={2.5}
+      fillOpacity={isSelected ? 0.6 : 0.2}
+      stroke={isSelected ? colors.primary : colors.accent}
+      strokeWidth={isSelected ? 2.5 : 1.5}
       strokeLinejoin="round"
     />
   );

@@ -13,15 +13,18 @@ const VIEW_OPTIONS = [
   { value: 'list', label: 'List', icon: 'list-outline' },
 ] as const;
 
+/** Leaves room for a sheet's header, so that the whole diagram can be in view at once. */
+const MAX_DIAGRAM_HEIGHT_SHARE = 0.7;
+
 type PickerView = (typeof VIEW_OPTIONS)[number]['value'];
 
 /** Chooses a zone on the diagram or from a list. Its parent provides the scrolling. */
 export function ZonePicker({ marks, selectedZone, onSelect }: ZoneListProps) {
   const [view, setView] = useState<PickerView>('diagram');
-  const { isLandscape } = useDisplayLayout();
+  const { isLandscape, height } = useDisplayLayout();
   return (
     <Stack gap="md">
-      <SegmentedControl
+      <SegmentedControl<PickerView>
         label="Choose from"
         options={VIEW_OPTIONS}
         value={view}
@@ -31,7 +34,7 @@ export function ZonePicker({ marks, selectedZone, onSelect }: ZoneListProps) {
         <ZoneList marks={marks} selectedZone={selectedZone} onSelect={onSelect} />
       ) : (
         <>
-          <View style={styles.diagram}>
+          <View style={[styles.diagram, { maxHeight: height * MAX_DIAGRAM_HEIGHT_SHARE }]}>
             <VehicleDiagram
               marks={marks}
               orientation={isLandscape ? 'horizontal' : 'vertical'}

@@ -2,30 +2,31 @@ import type { ReactNode } from 'react';
 
 import { Header, Screen } from '../../components/layout';
 import { MessageView } from '../../components/ui';
-import { Actions } from './components/Actions';
+import { ChooseFileButton, Footer } from './components/Actions';
 import { CheckingView } from './components/CheckingView';
 import { ChecksExplainer } from './components/ChecksExplainer';
 import { FailureList } from './components/FailureList';
 import { RestoreNotices } from './components/RestoreNotices';
 import { TimestampList } from './components/TimestampList';
 import { Verdict } from './components/Verdict';
-import { type PackageCheckState, usePackageCheckScreen } from './usePackageCheckScreen';
+import { type PackageCheckModel, usePackageCheckScreen } from './usePackageCheckScreen';
 
 export function PackageCheckScreen() {
   const model = usePackageCheckScreen();
-  const { primary, secondary } = renderPanes(model.state);
+  const { primary, secondary } = renderPanes(model);
   return (
     <Screen
       header={<Header title="Check a package" />}
       secondary={secondary}
-      footer={model.state.status !== 'checking' && <Actions model={model} />}
+      footer={model.state.status !== 'checking' && <Footer model={model} />}
     >
       {primary}
     </Screen>
   );
 }
 
-function renderPanes(state: PackageCheckState): { primary: ReactNode; secondary?: ReactNode } {
+function renderPanes(model: PackageCheckModel): { primary: ReactNode; secondary?: ReactNode } {
+  const { state } = model;
   switch (state.status) {
     case 'intro':
       return {
@@ -33,7 +34,7 @@ function renderPanes(state: PackageCheckState): { primary: ReactNode; secondary?
           <MessageView
             icon="archive-outline"
             title="Is everything still intact?"
-            message="Choose the ZIP of a full package. It is checked on this phone, and nothing is uploaded."
+            message="Choose the ZIP of a full package. It is checked right here, on your phone."
           />
         ),
         secondary: <ChecksExplainer />,
@@ -59,7 +60,9 @@ function renderPanes(state: PackageCheckState): { primary: ReactNode; secondary?
             tone="error"
             title="The check didn’t finish"
             message={state.message}
-          />
+          >
+            <ChooseFileButton model={model} variant="secondary" />
+          </MessageView>
         ),
       };
     case 'failed':
@@ -84,8 +87,13 @@ function renderPanes(state: PackageCheckState): { primary: ReactNode; secondary?
             <RestoreNotices state={state} />
           </>
         ),
-        secondary: state.check.photoSets.length > 0 && (
-          <TimestampList photoSets={state.check.photoSets} />
+        secondary: (
+          <>
+            {state.check.photoSets.length > 0 && (
+              <TimestampList photoSets={state.check.photoSets} />
+            )}
+            <ChooseFileButton model={model} variant="secondary" />
+          </>
         ),
       };
   }

@@ -1,27 +1,36 @@
 import { Button, ErrorNotice } from '../../../components/ui';
 import type { PackageCheckModel } from '../usePackageCheckScreen';
 
-export function Actions({ model }: { model: PackageCheckModel }) {
-  const { state, isPicking, isRestoring } = model;
-  const nextStep = renderNextStep(model);
+interface ActionProps {
+  model: PackageCheckModel;
+}
+
+export function Footer({ model }: ActionProps) {
   return (
     <>
       <ErrorNotice error={model.actionError} />
-      {nextStep}
-      <Button
-        variant={nextStep ? 'plain' : 'primary'}
-        icon={nextStep ? undefined : 'folder-open-outline'}
-        label={state.status === 'intro' ? 'Choose a ZIP' : 'Choose another ZIP'}
-        isBusy={isPicking}
-        isDisabled={isRestoring}
-        onPress={model.chooseFile}
-      />
+      <PrimaryAction model={model} />
     </>
   );
 }
 
-/** Null where the only way on is to choose a file. */
-function renderNextStep(model: PackageCheckModel) {
+export function ChooseFileButton({
+  model,
+  variant,
+}: ActionProps & { variant: 'primary' | 'secondary' }) {
+  return (
+    <Button
+      variant={variant}
+      icon="folder-open-outline"
+      label={model.state.status === 'intro' ? 'Choose a ZIP' : 'Choose another ZIP'}
+      isBusy={model.isPicking}
+      isDisabled={model.isRestoring}
+      onPress={model.chooseFile}
+    />
+  );
+}
+
+function PrimaryAction({ model }: ActionProps) {
   const { state, isPicking, isRestoring } = model;
   switch (state.status) {
     case 'error':
@@ -42,6 +51,6 @@ function renderNextStep(model: PackageCheckModel) {
         <Button label="Open rental" onPress={() => model.openRental(state.summary.rentalId)} />
       );
     default:
-      return null;
+      return <ChooseFileButton model={model} variant="primary" />;
   }
 }

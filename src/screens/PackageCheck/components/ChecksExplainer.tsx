@@ -1,8 +1,11 @@
+import { useDisplayLayout } from '../../../components/layout';
 import { Card, Divider, ListRow } from '../../../components/ui';
+import { styles } from '../styles';
 
 export function ChecksExplainer() {
+  const { hasTwoPanes } = useDisplayLayout();
   return (
-    <Card>
+    <Card style={hasTwoPanes && styles.centeredInPane}>
       <ListRow
         icon="finger-print-outline"
         title="Every file is checked"

@@ -33,7 +33,7 @@ export function RestoreNotices({ state: { status, check, summary } }: { state: P
         <Notice
           tone="neutral"
           icon="lock-closed-outline"
-          message="Restoring is free. To export a new full package, you’ll need to unlock the rental."
+          message={`${status === 'passed' ? 'Restoring is free. ' : ''}To export a new full package, you’ll need to unlock the rental.`}
         />
       )}
     </>

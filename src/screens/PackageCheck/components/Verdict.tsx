@@ -29,7 +29,7 @@ function describeVerdict({ status, check }: ResultState) {
         icon: 'shield-checkmark',
         tone: 'success',
         title: 'This package passed',
-        message: `All ${formatCount(check.fileCount, 'file')} are there, and every fingerprint matches.`,
+        message: `All ${formatCount(check.fileCount, 'file')} match their fingerprints.`,
       } as const;
   }
 }

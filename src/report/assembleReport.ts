@@ -7,7 +7,7 @@ import { createFirstPage, type FirstPageContent } from './sections/firstPage';
 export function assembleReport(context: ReportContext, content: FirstPageContent): Block[] {
   const sections = content.sections.filter(({ blocks }) => blocks.length > 0);
   return [
-    createFirstPage(context, { ...content, sections }),
+    ...createFirstPage(context, { ...content, sections }),
     ...sections.flatMap((section) => createSectionBlocks(context.fonts, section)),
   ];
 }

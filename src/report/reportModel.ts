@@ -44,8 +44,18 @@ export function describeAbsence(model: ReportModel, photo: Photo): string | null
   return describeOmission(photo, REPORT_LOCALE) ?? (isExcluded ? 'Paperwork not included' : null);
 }
 
+export function isPictured(model: ReportModel, photo: Photo): boolean {
+  return describeAbsence(model, photo) === null;
+}
+
 export function hasLocation(photo: Photo): photo is LocatedPhoto {
   return photo.lat !== null && photo.lon !== null;
+}
+
+/** The position that stands for `photos`: the first that the device measured, or else an import's. */
+export function findLocatedPhoto(photos: Photo[]): LocatedPhoto | undefined {
+  const locatedPhotos = photos.filter(hasLocation);
+  return locatedPhotos.find(({ source }) => source === 'camera') ?? locatedPhotos[0];
 }
 
 /** What to print in place of coordinates. */

@@ -16,12 +16,12 @@ const MISSING_TIMESTAMP_LABELS: Record<Exclude<TimestampStatus, 'granted'>, stri
 };
 
 /** For example "4 Jan 2027, 09:42:18 (UTC+1)". */
-export function formatDeviceTime(instant: Instant, utcOffsetMinutes: number): string {
+export function formatLocalTime(instant: Instant, utcOffsetMinutes: number): string {
   const time = formatInstant(instant, utcOffsetMinutes, 'preciseDateTime', REPORT_LOCALE);
   return `${time} (${formatUtcOffset(utcOffsetMinutes)})`;
 }
 
-export function formatDeviceMinute(instant: Instant, utcOffsetMinutes: number): string {
+export function formatLocalMinute(instant: Instant, utcOffsetMinutes: number): string {
   const time = formatInstant(instant, utcOffsetMinutes, 'dateTime', REPORT_LOCALE);
   return `${time} (${formatUtcOffset(utcOffsetMinutes)})`;
 }
@@ -29,8 +29,8 @@ export function formatDeviceMinute(instant: Instant, utcOffsetMinutes: number): 
 /** For example "4 Jan 2027, 09:42–09:50 (UTC+1)". */
 export function formatCaptureSpan(first: Photo, last: Photo): string {
   const { utcOffsetMinutes } = first;
-  const start = formatDeviceMinute(first.capturedAt, utcOffsetMinutes);
-  const end = formatDeviceMinute(last.capturedAt, last.utcOffsetMinutes);
+  const start = formatLocalMinute(first.capturedAt, utcOffsetMinutes);
+  const end = formatLocalMinute(last.capturedAt, last.utcOffsetMinutes);
   if (start === end) {
     return start;
   }
@@ -48,10 +48,13 @@ export function formatCaptureSpan(first: Photo, last: Photo): string {
 
 /** When the renter finished `photoSet`, by the device's clock. */
 export function describeFinish({ finishedAt, utcOffsetMinutes }: PhotoSet): string {
-  return finishedAt === null ? 'Not finished' : formatDeviceTime(finishedAt, utcOffsetMinutes);
+  return finishedAt === null ? 'Not finished' : formatLocalTime(finishedAt, utcOffsetMinutes);
 }
 
-/** The time that the authority signed for `photoSet`, or why there is none. */
+/**
+ * The time that the authority signed for `photoSet`, or why there is none. It is in the set's
+ * offset, so that a reader can compare it with the photos' times.
+ */
 export function describeTimestamp(record: RentalRecord, photoSet: PhotoSet): string {
   if (photoSet.finishedAt === null) {
     return 'None: not finished';
@@ -60,11 +63,15 @@ export function describeTimestamp(record: RentalRecord, photoSet: PhotoSet): str
   if (status !== 'granted') {
     return MISSING_TIMESTAMP_LABELS[status];
   }
-  return genTime ? `${formatInstant(genTime, 0, 'preciseDateTime', REPORT_LOCALE)} UTC` : 'Granted';
+  return genTime ? formatLocalTime(genTime, photoSet.utcOffsetMinutes) : 'Granted';
 }
 
-/** The host that signed the timestamp of `photoSet`, or null if none did. */
-export function findAuthority(record: RentalRecord, photoSet: PhotoSet): string | null {
+/** Who signed the timestamp of `photoSet` and when in UTC, as OpenSSL prints it; null if nobody did. */
+export function describeSignature(record: RentalRecord, photoSet: PhotoSet): string | null {
   const timestamp = findTimestamp(record, photoSet.id);
-  return timestamp?.status === 'granted' ? timestamp.authority : null;
+  if (timestamp?.status !== 'granted' || timestamp.genTime === null) {
+    return null;
+  }
+  const time = formatInstant(timestamp.genTime, 0, 'preciseTime', REPORT_LOCALE);
+  return `${timestamp.authority} at ${time} UTC`;
 }

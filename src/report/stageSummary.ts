@@ -10,8 +10,13 @@ import {
 } from '../domain/rentalRecord';
 import { getSlot, GUIDED_SLOT_KEYS, type SlotGroup } from '../domain/slots';
 import type { Photo, RentalRecord, StageKind } from '../domain/types';
-import { describeMissingLocation, hasLocation, type ReportModel } from './reportModel';
-import { describeTimestamp, findAuthority, formatCaptureSpan, REPORT_LOCALE } from './reportText';
+import { describeMissingLocation, findLocatedPhoto, type ReportModel } from './reportModel';
+import {
+  describeTimestamp,
+  describeSignature,
+  formatCaptureSpan,
+  REPORT_LOCALE,
+} from './reportText';
 
 export interface SummaryValue {
   text: string;
@@ -65,7 +70,7 @@ function describeStageTimestamp(record: RentalRecord, stageKind: StageKind): Sum
   const photoSet = getMainPhotoSet(record, stageKind);
   return record.stages[stageKind].status === 'notStarted'
     ? null
-    : { text: describeTimestamp(record, photoSet), detail: findAuthority(record, photoSet) };
+    : { text: describeTimestamp(record, photoSet), detail: describeSignature(record, photoSet) };
 }
 
 function describePhotoCounts(record: RentalRecord, stageKind: StageKind): SummaryValue {
@@ -91,8 +96,7 @@ function describeAddenda(record: RentalRecord, stageKind: StageKind): SummaryVal
 }
 
 function describeLocation(model: ReportModel, stageKind: StageKind): SummaryValue {
-  const photos = getMainPhotos(model.record, stageKind).filter(hasLocation);
-  const photo = photos.find(({ source }) => source === 'camera') ?? photos[0];
+  const photo = findLocatedPhoto(getMainPhotos(model.record, stageKind));
   if (!photo) {
     return { text: describeMissingLocation(model) };
   }

@@ -5,7 +5,7 @@ import type { TextStyle } from './text/types';
 const POINTS_PER_MILLIMETRE = 72 / 25.4;
 
 export const PAGE = { width: 595.28, height: 841.89, margin: 15 * POINTS_PER_MILLIMETRE };
-const FOOTER_HEIGHT = 18;
+const FOOTER_HEIGHT = 20;
 export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
 export const CONTENT_HEIGHT = PAGE.height - 2 * PAGE.margin - FOOTER_HEIGHT;
 
@@ -36,5 +36,5 @@ export const TEXT_STYLES = {
   small: { font: 'sans', size: 7.5, lineHeight: 10.5, color: COLORS.text },
   caption: { font: 'sans', size: 7.5, lineHeight: 10.5, color: COLORS.secondaryText },
   tag: { font: 'sansBold', size: 7.5, lineHeight: 11, color: COLORS.navy },
-  code: { font: 'mono', size: 7, lineHeight: 10.5, color: COLORS.text },
+  code: { font: 'mono', size: 7, lineHeight: 10.5, color: COLORS.secondaryText },
 } as const satisfies Record<string, TextStyle>;

@@ -29,7 +29,7 @@ function createClaimBlocks(context: ReportContext, zone: ZoneKey): Block[] {
         'The renter marked no damage in this area. The next pages hold every photo of the views that show it.',
     },
     sections: [
-      createDamageSection(context, marks),
+      createDamageSection(context, marks, 'large'),
       createClaimViewsSection(context, zone),
       createAddendaSection(context, photos),
       createFingerprintsSection(context, photos),

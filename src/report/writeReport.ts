@@ -30,7 +30,7 @@ function createReportBlocks(context: ReportContext): Block[] {
     },
     sections: [
       createNotesSection(context),
-      createDamageSection(context, marks),
+      createDamageSection(context, marks, 'paired'),
       ...createPairSections(context),
       createAddendaSection(context, record.photos),
       createPaperworkSection(context),

@@ -201,7 +201,12 @@ export function createCompleteRecord(photoOverrides: Partial<Photo> = {}): Renta
   const record = createRecord();
   for (const stageKind of ['pickup', 'return'] as const) {
     GUIDED_SLOT_KEYS.forEach((slotKey) => addPhoto(record, stageKind, slotKey, photoOverrides));
-    addDamage(record, stageKind, stageKind === 'pickup' ? 'door_rear_left' : 'windscreen', photoOverrides);
+    addDamage(
+      record,
+      stageKind,
+      stageKind === 'pickup' ? 'door_rear_left' : 'windscreen',
+      photoOverrides,
+    );
     finishSet(record, stageKind);
   }
   return record;

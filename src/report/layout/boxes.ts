@@ -38,26 +38,36 @@ export function placeBoxes(placements: Placement[]): Box {
 
 /** From top to bottom, aligned on the left. */
 export function stackBoxes(boxes: OptionalBox[], gap = 0): Box {
-  const placements: Placement[] = [];
-  let y = 0;
-  for (const box of omitAbsent(boxes)) {
-    placements.push({ box, y });
-    y += box.height + gap;
+  const presentBoxes = omitAbsent(boxes);
+  if (presentBoxes.length === 1 && presentBoxes[0]) {
+    return presentBoxes[0];
   }
-  return placeBoxes(placements);
+  let bottom = -gap;
+  return placeBoxes(
+    presentBoxes.map((box) => {
+      const y = bottom + gap;
+      bottom = y + box.height;
+      return { box, y };
+    }),
+  );
 }
 
-/** From left to right, centred vertically. */
-export function joinBoxes(boxes: OptionalBox[], gap: number): Box {
+/** From left to right. */
+export function joinBoxes(
+  boxes: OptionalBox[],
+  gap: number,
+  alignment: 'center' | 'top' = 'center',
+): Box {
   const presentBoxes = omitAbsent(boxes);
   const height = Math.max(0, ...presentBoxes.map((box) => box.height));
-  const placements: Placement[] = [];
-  let x = 0;
-  for (const box of presentBoxes) {
-    placements.push({ box, x, y: (height - box.height) / 2 });
-    x += box.width + gap;
-  }
-  return placeBoxes(placements);
+  let right = -gap;
+  return placeBoxes(
+    presentBoxes.map((box) => {
+      const x = right + gap;
+      right = x + box.width;
+      return { box, x, y: alignment === 'top' ? 0 : (height - box.height) / 2 };
+    }),
+  );
 }
 
 /** Rows of `columnCount` boxes, whose left edges are `columnStep` apart. */
@@ -73,7 +83,7 @@ export function arrangeGrid(
   return stackBoxes(rows, rowGap);
 }
 
-export function splitRows<Item>(items: Item[], columnCount: number): Item[][] {
+function splitRows<Item>(items: Item[], columnCount: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
     items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );

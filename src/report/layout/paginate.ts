@@ -61,7 +61,9 @@ function fillPages(groups: Block[][], minScale: number): Page[] {
   for (const group of groups) {
     const lastPage = pages.at(-1);
     const continuationHeader = group[0]?.continuationHeader;
-    if (lastPage && fitsOnPage([...lastPage, ...group], minScale)) {
+    // Photos shrink to make room for another photo, never for more text.
+    const isShrinkable = group.some(({ minHeight }) => minHeight !== undefined);
+    if (lastPage && fitsOnPage([...lastPage, ...group], isShrinkable ? minScale : 1)) {
       lastPage.push(...group);
     } else {
       pages.push(continuationHeader ? [continuationHeader, ...group] : [...group]);

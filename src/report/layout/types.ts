@@ -1,5 +1,12 @@
 import type { TextPainter } from '../pdf/TextPainter';
 
+export interface Frame {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
 /** What a box draws on: the current page. Lengths are in points, and y points down. */
 export interface Canvas {
   document: PDFKit.PDFDocument;

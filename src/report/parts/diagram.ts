@@ -30,7 +30,8 @@ const PART_STYLES: Record<DiagramRole, { fill?: string; stroke?: string; lineWid
 };
 
 const LABEL_STYLE = { ...TEXT_STYLES.caption, size: 12, lineHeight: 16 };
-const ZONE_TINT_OPACITY = 0.4;
+const ZONE_TINT = '#FAD98F';
+const ZONE_TINT_OPACITY = 0.75;
 
 function drawVehicle({ document }: Canvas): void {
   for (const { role, path } of DIAGRAM_PARTS) {
@@ -59,7 +60,7 @@ function drawLabels(fonts: FontSet, canvas: Canvas): void {
 function drawZones({ document }: Canvas, zones: ZoneKey[]): void {
   document.save().fillOpacity(ZONE_TINT_OPACITY).lineWidth(1.6);
   for (const zone of new Set(zones)) {
-    document.path(ZONE_SHAPES[zone].path).fillAndStroke(COLORS.gold, COLORS.navy);
+    document.path(ZONE_SHAPES[zone].path).fillAndStroke(ZONE_TINT, COLORS.navy);
   }
   document.restore();
 }

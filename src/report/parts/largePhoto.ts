@@ -1,12 +1,12 @@
 import { formatCoordinates } from '../../domain/format';
 import type { Size } from '../../domain/photoGeometry';
-import { getPhotoSet } from '../../domain/rentalRecord';
+import { getPhotoSet, isDeleted } from '../../domain/rentalRecord';
 import type { Photo } from '../../domain/types';
 import { getPhotoAnchor, type ReportContext } from '../context';
 import { stackBoxes } from '../layout/boxes';
 import { createText } from '../layout/textBoxes';
 import type { Block, Box } from '../layout/types';
-import { describeMissingLocation, hasLocation } from '../reportModel';
+import { describeMissingLocation, hasLocation, isPictured } from '../reportModel';
 import { describeTimestamp } from '../reportText';
 import { COLUMN_GAP, CONTENT_WIDTH, TEXT_STYLES } from '../theme';
 import { addNoteBar, createNoteBlocks, NOTE_INDENT } from './noteBlocks';
@@ -18,22 +18,19 @@ const MAX_PICTURE_SIZE: Size = { width: 340, height: 320 };
 const MAX_SIDE_NOTE_LINE_COUNT = 7;
 const DETAIL_GAP = 7;
 
-function createDetails(context: ReportContext, photo: Photo, width: number): Box {
+function createEvidenceFacts(context: ReportContext, photo: Photo, width: number): Box {
   const { model, fonts } = context;
   const createFact = (label: string, value: string) =>
     stackBoxes([
       createText(fonts, label, TEXT_STYLES.caption),
       createText(fonts, value, TEXT_STYLES.body, width),
     ]);
+  const position = hasLocation(photo) ? formatCoordinates(photo) : describeMissingLocation(model);
   const photoSet = getPhotoSet(model.record, photo.photoSetId);
   return stackBoxes(
     [
-      createPhotoCaption(context, photo, width),
       createFact('Independent timestamp', describeTimestamp(model.record, photoSet)),
-      createFact(
-        'Position',
-        hasLocation(photo) ? formatCoordinates(photo) : describeMissingLocation(model),
-      ),
+      !isDeleted(photo) && createFact('Position', position),
     ],
     DETAIL_GAP,
   );
@@ -47,8 +44,9 @@ export function createLargePhoto(context: ReportContext, title: string, photo: P
   const isNoteAtSide = sideNoteLines.length <= MAX_SIDE_NOTE_LINE_COUNT;
   const side = stackBoxes(
     [
-      createDetails(context, photo, sideWidth),
+      createPhotoCaption(context, photo, sideWidth),
       isNoteAtSide && sideNoteLines.length > 0 && stackBoxes(sideNoteLines.map(addNoteBar)),
+      createEvidenceFacts(context, photo, sideWidth),
     ],
     DETAIL_GAP,
   );
@@ -61,12 +59,15 @@ export function createLargePhoto(context: ReportContext, title: string, photo: P
   const picture: Block = {
     height: Math.max(fullSize.height, side.height),
     minHeight: side.height,
-    marginTop: 6,
+    marginTop: 8,
     isKeptWithNext: !isNoteAtSide,
     anchors: [getPhotoAnchor(photo.id)],
     imageKeys: listImageKeys(context, [photo]),
     draw(canvas, x, y, height) {
-      const size = measurePicture(context, photo, { width: fullSize.width, height });
+      const bounds = { width: fullSize.width, height };
+      const size = isPictured(context.model, photo)
+        ? measurePicture(context, photo, bounds)
+        : bounds;
       drawPicture(context, canvas, photo, { ...size, x, y });
       side.draw(canvas, x + size.width + COLUMN_GAP, y);
     },

@@ -7,7 +7,7 @@ import { getMarkAnchor, type ReportContext } from '../context';
 import { createRule, joinBoxes, placeBoxes, stackBoxes } from '../layout/boxes';
 import { createPageReference, createText, createTruncatedText } from '../layout/textBoxes';
 import type { Box } from '../layout/types';
-import { describeAbsence } from '../reportModel';
+import { isPictured } from '../reportModel';
 import { LISTED_LABEL } from '../reportText';
 import { COLORS, TEXT_STYLES } from '../theme';
 import { createMarkBadge } from './markBadge';
@@ -18,7 +18,8 @@ export interface MarkList extends Box {
 }
 
 const THUMBNAIL_SIZES: Size[] = [
-  { width: 88, height: 66 },
+  { width: 108, height: 81 },
+  { width: 84, height: 63 },
   { width: 64, height: 48 },
 ];
 const BADGE_RADIUS = 6.5;
@@ -31,7 +32,7 @@ function listPhotos({ photos }: DamageMarkDetail): Photo[] {
 }
 
 function findThumbnailPhoto({ model }: ReportContext, mark: DamageMarkDetail): Photo | undefined {
-  return listPhotos(mark).find((photo) => describeAbsence(model, photo) === null);
+  return listPhotos(mark).find((photo) => isPictured(model, photo));
 }
 
 function createMarkName({ fonts }: ReportContext, mark: DamageMarkDetail): Box {

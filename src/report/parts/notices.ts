@@ -53,7 +53,7 @@ export function createNotices({ model, fonts }: ReportContext): Box | null {
   if (notices.length === 0) {
     return null;
   }
-  const text = createText(fonts, notices.join('\n'), NOTICE_TEXT, TEXT_WIDTH);
+  const text = createText(fonts, notices.join(' '), NOTICE_TEXT, TEXT_WIDTH);
   return createPanel(text, { ...PANEL, fill: COLORS.warningFill }, CONTENT_WIDTH);
 }
 

@@ -1,16 +1,22 @@
 import { joinLabels } from '../../domain/format';
 import type { ReportContext } from '../context';
-import { createPanel } from '../layout/boxes';
+import { createPanel, createRule } from '../layout/boxes';
 import { createText, createTruncatedText } from '../layout/textBoxes';
 import type { Canvas } from '../layout/types';
 import { WATERMARK } from '../reportText';
 import { COLORS, COLUMN_GAP, CONTENT_WIDTH, PAGE, TEXT_STYLES } from '../theme';
 
+const FOOTER_RULE_OFFSET = 2.5;
 const BANNER_PANEL = { paddingX: 10, paddingY: 2, radius: 7, fill: COLORS.warningFill };
 const BANNER_TEXT = { ...TEXT_STYLES.tag, color: COLORS.warningText };
-const DIAGONAL_TEXT = { ...TEXT_STYLES.title, size: 34, lineHeight: 44 };
+const DIAGONAL_TEXT = {
+  ...TEXT_STYLES.title,
+  size: 34,
+  lineHeight: 44,
+  color: COLORS.strongBorder,
+};
 const DIAGONAL_ANGLE_DEGREES = -52;
-const DIAGONAL_OPACITY = 0.2;
+const DIAGONAL_OPACITY = 0.42;
 
 export function drawFooter(
   { model, fonts }: ReportContext,
@@ -28,6 +34,7 @@ export function drawFooter(
     CONTENT_WIDTH - position.width - COLUMN_GAP,
   );
   const y = PAGE.height - PAGE.margin - style.lineHeight;
+  createRule(CONTENT_WIDTH, COLORS.border).draw(canvas, PAGE.margin, y - FOOTER_RULE_OFFSET);
   identity.draw(canvas, PAGE.margin, y);
   position.draw(canvas, PAGE.width - PAGE.margin - position.width, y);
 }

@@ -4,7 +4,7 @@ import { getHashAnchor, type ReportContext } from '../context';
 import { joinBoxes, stackBoxes } from '../layout/boxes';
 import { createPageReference, createText, createTextLines } from '../layout/textBoxes';
 import type { Box } from '../layout/types';
-import { formatDeviceTime, REPORT_LOCALE } from '../reportText';
+import { formatLocalTime, REPORT_LOCALE } from '../reportText';
 import { TEXT_STYLES } from '../theme';
 import { createTag } from './headings';
 
@@ -44,7 +44,7 @@ export function createPhotoCaption(context: ReportContext, photo: Photo, width: 
     ],
     WORD_GAP,
   );
-  const timeLabel = formatDeviceTime(photo.capturedAt, photo.utcOffsetMinutes);
+  const timeLabel = formatLocalTime(photo.capturedAt, photo.utcOffsetMinutes);
   const time = createText(fonts, timeLabel, TEXT_STYLES.body, width);
   const headline = joinBoxes([origin, time], WORD_GAP);
   return stackBoxes([

@@ -3,10 +3,10 @@ import type { Photo } from '../../domain/types';
 import { getPhotoAnchor, type ReportContext } from '../context';
 import { placeBoxes } from '../layout/boxes';
 import { createText } from '../layout/textBoxes';
-import type { Block } from '../layout/types';
-import { describeAbsence } from '../reportModel';
+import type { Block, Canvas, Frame } from '../layout/types';
+import { isPictured } from '../reportModel';
 import { NOT_CAPTURED } from '../reportText';
-import { COLUMN_GAP, COLUMN_WIDTH, TEXT_STYLES } from '../theme';
+import { COLORS, COLUMN_GAP, COLUMN_WIDTH, TEXT_STYLES } from '../theme';
 import { createNoteBlocks, NOTE_INDENT } from './noteBlocks';
 import { createNoteLines, createPhotoCaption } from './photoCaption';
 import { createPlaceholder, drawPicture, listImageKeys, measurePicture } from './picture';
@@ -18,8 +18,9 @@ export type RowCell = Photo | string;
 const MAX_PICTURE_SIZE: Size = { width: COLUMN_WIDTH, height: (COLUMN_WIDTH * 4) / 3 };
 const MIN_PICTURE_HEIGHT = 64;
 const PICTURE_MARGIN = 4;
+const MAX_UNTINTED_SPARE_HEIGHT = 2;
 
-export function getColumnX(columnIndex: number): number {
+function getColumnX(columnIndex: number): number {
   return columnIndex * (COLUMN_WIDTH + COLUMN_GAP);
 }
 
@@ -27,10 +28,24 @@ function isPhoto(cell: RowCell): cell is Photo {
   return typeof cell !== 'string';
 }
 
+/** A picture lower than its row, as beside a portrait one, is centred on a tinted ground. */
+function drawCell(context: ReportContext, canvas: Canvas, cell: RowCell, size: Size, row: Frame) {
+  const spareHeight = row.height - size.height;
+  if (spareHeight > MAX_UNTINTED_SPARE_HEIGHT) {
+    canvas.document.rect(row.x, row.y, size.width, row.height).fill(COLORS.softFill);
+  }
+  const frame = { ...size, x: row.x, y: row.y + spareHeight / 2 };
+  if (isPhoto(cell)) {
+    drawPicture(context, canvas, cell, frame);
+  } else {
+    createPlaceholder(context.fonts, NOT_CAPTURED, size).draw(canvas, frame.x, frame.y);
+  }
+}
+
 function createPictureStrip(context: ReportContext, cells: RowCell[]): Block {
   const photos = cells.filter(isPhoto);
   const heights = photos.map((photo) => measurePicture(context, photo, MAX_PICTURE_SIZE).height);
-  const picturedPhoto = photos.find((photo) => describeAbsence(context.model, photo) === null);
+  const picturedPhoto = photos.find((photo) => isPictured(context.model, photo));
   return {
     height: Math.max(MIN_PICTURE_HEIGHT, ...heights),
     minHeight: MIN_PICTURE_HEIGHT,
@@ -38,20 +53,13 @@ function createPictureStrip(context: ReportContext, cells: RowCell[]): Block {
     isKeptWithNext: true,
     anchors: photos.map(({ id }) => getPhotoAnchor(id)),
     imageKeys: listImageKeys(context, photos),
-    draw(canvas, left, top, height) {
+    draw(canvas, x, y, height) {
       const bounds = { width: COLUMN_WIDTH, height };
       cells.forEach((cell, index) => {
         // A placeholder takes the size of the picture beside it.
-        const isPictured = isPhoto(cell) && describeAbsence(context.model, cell) === null;
-        const sizedPhoto = isPictured ? cell : picturedPhoto;
+        const sizedPhoto = isPhoto(cell) && isPictured(context.model, cell) ? cell : picturedPhoto;
         const size = sizedPhoto ? measurePicture(context, sizedPhoto, bounds) : bounds;
-        const x = left + getColumnX(index);
-        const y = top + height - size.height;
-        if (isPhoto(cell)) {
-          drawPicture(context, canvas, cell, { ...size, x, y });
-        } else {
-          createPlaceholder(context.fonts, NOT_CAPTURED, size).draw(canvas, x, y);
-        }
+        drawCell(context, canvas, cell, size, { ...bounds, x: x + getColumnX(index), y });
       });
     },
   };

@@ -2,8 +2,8 @@ import { fitSize, getUprightSize, type Size } from '../../domain/photoGeometry';
 import type { Photo } from '../../domain/types';
 import type { ReportContext } from '../context';
 import { createTextLines } from '../layout/textBoxes';
-import type { Box, Canvas } from '../layout/types';
-import { describeAbsence } from '../reportModel';
+import type { Box, Canvas, Frame } from '../layout/types';
+import { describeAbsence, isPictured } from '../reportModel';
 import type { FontSet } from '../text/fontSet';
 import { COLORS, TEXT_STYLES } from '../theme';
 
@@ -36,14 +36,14 @@ export function createPlaceholder(fonts: FontSet, label: string, { width, height
 
 /** The size at which `photo` fits `bounds`. Without a picture it takes only a low placeholder. */
 export function measurePicture({ model }: ReportContext, photo: Photo, bounds: Size): Size {
-  return describeAbsence(model, photo) === null
+  return isPictured(model, photo)
     ? fitSize(getUprightSize(photo), bounds)
     : { width: bounds.width, height: Math.min(bounds.height, PLACEHOLDER_HEIGHT) };
 }
 
 /** The images that `drawPicture` needs for `photos`. */
 export function listImageKeys({ model }: ReportContext, photos: Photo[]): string[] {
-  return photos.filter((photo) => describeAbsence(model, photo) === null).map(({ id }) => id);
+  return photos.filter((photo) => isPictured(model, photo)).map(({ id }) => id);
 }
 
 /** Draws the whole of `photo` inside `frame`, or a placeholder that says why it cannot. */
@@ -51,7 +51,7 @@ export function drawPicture(
   { model, fonts }: ReportContext,
   canvas: Canvas,
   photo: Photo,
-  frame: Size & { x: number; y: number },
+  frame: Frame,
 ): void {
   const { x, y, width, height } = frame;
   const image = canvas.getImage(photo.id);

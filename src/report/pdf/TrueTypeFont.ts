@@ -16,7 +16,8 @@ export class TrueTypeFont implements PdfFont {
   private readonly font: Font;
   private readonly glyphsByKey = new Map<string, EncodedGlyph>();
   private readonly glyphsByCharacter = new Map<string, EncodedGlyph>();
-  private readonly shapedRuns = new Map<string, TextRun>();
+  private readonly leftToRightRuns = new Map<string, TextRun>();
+  private readonly rightToLeftRuns = new Map<string, TextRun>();
 
   constructor(name: string, bytes: Uint8Array) {
     const font = openFont(bytes);
@@ -38,19 +39,20 @@ export class TrueTypeFont implements PdfFont {
   }
 
   shapeText(text: string, isRightToLeft: boolean): TextRun {
-    if (!isRightToLeft && isSimpleText(text)) {
-      return this.encodeSimpleText(text);
-    }
-    const cacheKey = `${isRightToLeft}|${text}`;
-    const run =
-      this.shapedRuns.get(cacheKey) ??
-      this.encodeShapedGlyphs(shapeGlyphs(this.font, text, isRightToLeft));
-    this.shapedRuns.set(cacheKey, run);
+    const runs = isRightToLeft ? this.rightToLeftRuns : this.leftToRightRuns;
+    const run = runs.get(text) ?? this.createRun(text, isRightToLeft);
+    runs.set(text, run);
     return run;
   }
 
   embed(document: PDFKit.PDFDocument): object {
     return embedFontSubset(document, this.font, [...this.glyphsByKey.values()]);
+  }
+
+  private createRun(text: string, isRightToLeft: boolean): TextRun {
+    return !isRightToLeft && isSimpleText(text)
+      ? this.encodeSimpleText(text)
+      : this.encodeShapedGlyphs(shapeGlyphs(this.font, text, isRightToLeft));
   }
 
   private encodeGlyph(glyph: Glyph, text: string): EncodedGlyph {

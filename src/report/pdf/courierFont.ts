@@ -4,7 +4,7 @@ const GLYPH_WIDTH_EM = 0.6;
 const ASCII_PATTERN = /^[ -~]*$/;
 const STRING_DELIMITER_PATTERN = /[\\()]/g;
 
-/** For hashes and commands. Every PDF reader has Courier, so nothing is embedded. */
+/** For hashes and commands. Every PDF reader has it, and its regular weight is too faint. */
 export const COURIER_FONT: PdfFont = {
   name: 'mono',
   hasGlyphs: (text) => ASCII_PATTERN.test(text),
@@ -17,7 +17,7 @@ export const COURIER_FONT: PdfFont = {
   embed: () => ({
     Type: 'Font',
     Subtype: 'Type1',
-    BaseFont: 'Courier',
+    BaseFont: 'Courier-Bold',
     Encoding: 'WinAnsiEncoding',
   }),
 };

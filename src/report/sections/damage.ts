@@ -11,6 +11,9 @@ import { createPhotoRow } from '../parts/photoRow';
 import { LISTED_LABEL } from '../reportText';
 import { TEXT_STYLES } from '../theme';
 
+/** `paired` sets a mark's pickup and return photos side by side. Any other photo is shown large. */
+type DamageLayout = 'paired' | 'large';
+
 const BADGE_RADIUS = 8;
 
 function createMarkTitle({ fonts }: ReportContext, mark: DamageMarkDetail): Block {
@@ -26,13 +29,16 @@ function createMarkTitle({ fonts }: ReportContext, mark: DamageMarkDetail): Bloc
   return { ...toRowTitle(title), marginTop: 12, anchors: [getMarkAnchor(mark.id)] };
 }
 
-/** Pickup and return photos pair up as far as they go. Every other photo is shown alone, larger. */
-function createMarkBlocks(context: ReportContext, mark: DamageMarkDetail): Block[] {
+function createMarkBlocks(
+  context: ReportContext,
+  mark: DamageMarkDetail,
+  layout: DamageLayout,
+): Block[] {
   const title = `Damage ${mark.number} · ${ZONES[mark.zone].label}`;
   const { pickup: pickupPhotos, return: returnPhotos, addendum: addendumPhotos } = mark.photos;
   const pairs = pickupPhotos.flatMap((pickupPhoto, index) => {
     const returnPhoto = returnPhotos[index];
-    return returnPhoto ? [[pickupPhoto, returnPhoto]] : [];
+    return layout === 'paired' && returnPhoto ? [[pickupPhoto, returnPhoto]] : [];
   });
   const unpairedPhotos = [
     ...pickupPhotos.slice(pairs.length),
@@ -50,6 +56,13 @@ function createMarkBlocks(context: ReportContext, mark: DamageMarkDetail): Block
   ];
 }
 
-export function createDamageSection(context: ReportContext, marks: DamageMarkDetail[]): Section {
-  return { title: 'Damage', blocks: marks.flatMap((mark) => createMarkBlocks(context, mark)) };
+export function createDamageSection(
+  context: ReportContext,
+  marks: DamageMarkDetail[],
+  layout: DamageLayout,
+): Section {
+  return {
+    title: 'Damage',
+    blocks: marks.flatMap((mark) => createMarkBlocks(context, mark, layout)),
+  };
 }

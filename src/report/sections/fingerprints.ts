@@ -8,7 +8,7 @@ import type { Block, Box } from '../layout/types';
 import { createContinuationHeader, toRowTitle, type Section } from '../parts/headings';
 import { createDetailedCell, createTableRow, createTextCell } from '../parts/table';
 import { describeAbsence, hasLocation } from '../reportModel';
-import { describeFinish, describeTimestamp, findAuthority } from '../reportText';
+import { describeFinish, describeTimestamp, describeSignature } from '../reportText';
 import type { TextStyle } from '../text/types';
 import { COLORS, CONTENT_WIDTH, TEXT_STYLES } from '../theme';
 
@@ -31,7 +31,7 @@ function createSetPanel({ model, fonts }: ReportContext, photoSet: PhotoSet): Bo
     ]);
   const timestamp = joinLabels(
     describeTimestamp(record, photoSet),
-    findAuthority(record, photoSet),
+    describeSignature(record, photoSet),
   );
   const content = stackBoxes([
     createText(fonts, describePhotoSet(photoSet), TEXT_STYLES.subheading),

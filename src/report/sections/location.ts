@@ -8,7 +8,12 @@ import { createText } from '../layout/textBoxes';
 import type { Block } from '../layout/types';
 import type { Section } from '../parts/headings';
 import { createTableRow, createTextCell } from '../parts/table';
-import { describeMissingLocation, hasLocation, type LocatedPhoto } from '../reportModel';
+import {
+  describeMissingLocation,
+  findLocatedPhoto,
+  hasLocation,
+  type LocatedPhoto,
+} from '../reportModel';
 import { COLORS, CONTENT_WIDTH, TEXT_STYLES } from '../theme';
 
 const MAP_CAPTION = 'P is a pickup photo and R is a return photo. © Mapbox © OpenStreetMap';
@@ -40,18 +45,16 @@ function describeFix({ source, accuracyM }: LocatedPhoto): string {
   if (source === 'imported') {
     return 'From an imported photo’s own data';
   }
-  return accuracyM === null ? 'From the phone' : `From the phone, to ${Math.ceil(accuracyM)} m`;
+  return accuracyM === null ? 'From the phone' : `From the phone, within ${Math.ceil(accuracyM)} m`;
 }
 
-/** The set's first position, preferring one that the device measured. */
 function createSetRow({ model, fonts }: ReportContext, photoSet: PhotoSet): Block[] {
   const photos = getSetPhotos(model.record, photoSet.id);
   if (photos.length === 0) {
     return [];
   }
-  const locatedPhotos = photos.filter(hasLocation);
-  const photo = locatedPhotos.find(({ source }) => source === 'camera') ?? locatedPhotos[0];
-  const coverage = `${locatedPhotos.length} of ${formatCount(photos.length, 'photo')} located`;
+  const photo = findLocatedPhoto(photos);
+  const coverage = `${formatCount(photos.filter(hasLocation).length, 'photo')} with a position`;
   const position = photo ? formatCoordinates(photo) : describeMissingLocation(model);
   return [
     createTableRow(COLUMN_XS, [

@@ -3,25 +3,28 @@ import type { ReportContext } from '../context';
 import { createTruncatedText } from '../layout/textBoxes';
 import { createContinuationHeader, type Section } from '../parts/headings';
 import { createTableRow, createTextCell } from '../parts/table';
-import { formatDeviceTime } from '../reportText';
+import { formatLocalTime } from '../reportText';
 import { TEXT_STYLES } from '../theme';
 
 const TITLE = 'Timeline';
 const COLUMN_XS = [0, 154, 282];
 const ROW_PADDING = 2.5;
+/** A timeline of at most this many events stays on one page. */
+const KEPT_ROW_COUNT = 10;
 
 export function createTimelineSection({ model, fonts }: ReportContext): Section {
   const continuationHeader = createContinuationHeader(fonts, TITLE);
-  const blocks = model.record.events.map(({ at, utcOffsetMinutes, type, detail }) => ({
+  const blocks = model.record.events.map(({ at, utcOffsetMinutes, type, detail }, index) => ({
     ...createTableRow(
       COLUMN_XS,
       [
-        createTextCell(fonts, formatDeviceTime(at, utcOffsetMinutes), TEXT_STYLES.body),
+        createTextCell(fonts, formatLocalTime(at, utcOffsetMinutes), TEXT_STYLES.body),
         createTextCell(fonts, TIMELINE_EVENT_LABELS[type], TEXT_STYLES.strong),
         (width) => createTruncatedText(fonts, detail ?? '', TEXT_STYLES.secondary, width),
       ],
       ROW_PADDING,
     ),
+    isKeptWithNext: index + 1 < Math.min(model.record.events.length, KEPT_ROW_COUNT),
     continuationHeader,
   }));
   return { title: TITLE, introduction: 'As the app logged it, by the phone’s clock.', blocks };

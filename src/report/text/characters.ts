@@ -8,6 +8,8 @@ const SIMPLE_TEXT_PATTERN =
 
 const INVISIBLE_PATTERN = /^\p{Cf}+$/u;
 const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
+/** No script stacks more than four marks on a letter, and a taller stack would cover other lines. */
+const EXCESS_MARKS_PATTERN = /(\p{M}{4})\p{M}+/gu;
 const CONTROL_PATTERN = /\p{Cc}/gu;
 
 export const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -31,6 +33,7 @@ export function isInvisible(cluster: string): boolean {
 export function splitParagraphs(text: string): string[] {
   return text
     .normalize('NFC')
+    .replace(EXCESS_MARKS_PATTERN, '$1')
     .trim()
     .split(LINE_BREAK_PATTERN)
     .map((paragraph) => paragraph.replace(CONTROL_PATTERN, ' ').trim())

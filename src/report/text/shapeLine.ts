@@ -1,3 +1,4 @@
+import { bidi, isRightToLeftLevel } from './bidi';
 import { isInvisible, isSimpleText, REPLACEMENT_CHARACTER, splitClusters } from './characters';
 import type { FontSet } from './fontSet';
 import type { PdfFont, TextLine, TextRun, TextStyle } from './types';
@@ -9,6 +10,15 @@ interface Span {
   text: string;
 }
 
+function createSpan(fonts: FontSet, cluster: string, style: TextStyle, level: number): Span {
+  const mirroredText = isRightToLeftLevel(level) ? bidi.getMirroredCharacter(cluster) : null;
+  const text = mirroredText ?? cluster;
+  const font = fonts.findFont(text, style);
+  return font
+    ? { font, level, text }
+    : { font: fonts.getPrimaryFont(style), level, text: REPLACEMENT_CHARACTER };
+}
+
 function splitSpans(fonts: FontSet, text: string, style: TextStyle, levels?: Uint8Array): Span[] {
   const spans: Span[] = [];
   let offset = 0;
@@ -18,14 +28,14 @@ function splitSpans(fonts: FontSet, text: string, style: TextStyle, levels?: Uin
     if (isInvisible(cluster)) {
       continue;
     }
-    const matchingFont = fonts.findFont(cluster, style);
-    const font = matchingFont ?? fonts.getPrimaryFont(style);
-    const printedText = matchingFont ? cluster : REPLACEMENT_CHARACTER;
+    const span = createSpan(fonts, cluster, style, level);
     const lastSpan = spans.at(-1);
-    if (lastSpan?.font === font && lastSpan.level === level) {
-      lastSpan.text += printedText;
+    // Readers reorder copied text span by span, so a right-to-left phrase keeps its spaces.
+    const isInnerSpace = cluster === ' ' && isRightToLeftLevel(level);
+    if (lastSpan?.level === level && (lastSpan.font === span.font || isInnerSpace)) {
+      lastSpan.text += span.text;
     } else {
-      spans.push({ font, level, text: printedText });
+      spans.push(span);
     }
   }
   return spans;
@@ -50,7 +60,7 @@ function orderVisually(spans: Span[], level = 0): Span[] {
     }
   }
   closeDeeperGroup();
-  return (level % 2 === 1 ? groups.reverse() : groups).flat();
+  return (isRightToLeftLevel(level) ? groups.reverse() : groups).flat();
 }
 
 function shapeRuns(fonts: FontSet, text: string, style: TextStyle, levels?: Uint8Array): TextRun[] {
@@ -59,7 +69,7 @@ function shapeRuns(fonts: FontSet, text: string, style: TextStyle, levels?: Uint
     return [primaryFont.shapeText(text, false)];
   }
   return orderVisually(splitSpans(fonts, text, style, levels)).map((span) =>
-    span.font.shapeText(span.text, span.level % 2 === 1),
+    span.font.shapeText(span.text, isRightToLeftLevel(span.level)),
   );
 }
 

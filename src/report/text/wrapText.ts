@@ -1,54 +1,71 @@
-import createBidi from 'bidi-js';
 import { LineBreaker } from 'linebreak';
 
+import { bidi, isRightToLeftLevel } from './bidi';
 import { isSimpleText, splitClusters, splitParagraphs } from './characters';
 import type { FontSet } from './fontSet';
 import { shapeLine } from './shapeLine';
 import type { TextLine, TextStyle } from './types';
 
 const ELLIPSIS = '…';
-/** More UTF-16 code units than any one line shows. */
-const MAX_TRUNCATED_LENGTH = 300;
+/** More UTF-16 code units than a line holds. Longer text is not shaped whole just to measure it. */
+const MAX_LINE_LENGTH = 300;
 
-const bidi = createBidi();
-
-/** Shapes the code units of a paragraph from `start` up to, but not including, `end`. */
+/** Shapes a paragraph's code units from `start` up to, but not including, `end`. */
 type ShapeRange = (start: number, end: number) => TextLine;
 
-/** The offsets before which a line may end. Inside a word wider than a line, it may end anywhere. */
-function listBreakOffsets(paragraph: string, shapeRange: ShapeRange, maxWidth: number): number[] {
-  const offsets: number[] = [];
-  for (const { position, substring } of new LineBreaker(paragraph)) {
-    const start = position - substring.length;
-    const isTooWide = shapeRange(start, position).width > maxWidth;
-    for (const piece of isTooWide ? splitClusters(substring) : [substring]) {
-      offsets.push((offsets.at(-1) ?? 0) + piece.length);
+/** Text after which a line may end. `end` is an offset in the paragraph. */
+interface Piece {
+  end: number;
+  width: number;
+}
+
+/** The words of `paragraph`, with those that are wider than a line split into clusters. */
+function splitPieces(paragraph: string, shapeRange: ShapeRange, maxWidth: number): Piece[] {
+  const pieces: Piece[] = [];
+  const measurePiece = (text: string): Piece => {
+    const start = pieces.at(-1)?.end ?? 0;
+    const end = start + text.length;
+    return { end, width: shapeRange(start, end).width };
+  };
+  for (const { substring } of new LineBreaker(paragraph)) {
+    const word = substring.length <= MAX_LINE_LENGTH ? measurePiece(substring) : null;
+    if (word && word.width <= maxWidth) {
+      pieces.push(word);
+    } else {
+      splitClusters(substring).forEach((cluster) => pieces.push(measurePiece(cluster)));
     }
   }
-  return offsets;
+  return pieces;
+}
+
+/** How many of `pieces`, from `firstIndex`, fit in `maxWidth`; at least one. */
+function countFittingPieces(pieces: Piece[], firstIndex: number, maxWidth: number): number {
+  let width = 0;
+  const excessIndex = pieces.slice(firstIndex).findIndex((piece) => {
+    width += piece.width;
+    return width > maxWidth;
+  });
+  return excessIndex === -1 ? pieces.length - firstIndex : Math.max(1, excessIndex);
 }
 
 function fillLines(paragraph: string, shapeRange: ShapeRange, maxWidth: number): TextLine[] {
-  const offsets = [0, ...listBreakOffsets(paragraph, shapeRange, maxWidth)];
-  const shapePieces = (first: number, end: number) =>
-    shapeRange(offsets[first] ?? 0, offsets[end] ?? 0);
-  const pieceCount = offsets.length - 1;
-  const lines: TextLine[] = [];
+  const pieces = splitPieces(paragraph, shapeRange, maxWidth);
+  const shapePieces = (firstIndex: number, count: number) => {
+    const start = pieces[firstIndex - 1]?.end ?? 0;
+    const text = paragraph.slice(start, pieces[firstIndex + count - 1]?.end).trimEnd();
+    return shapeRange(start, start + text.length);
+  };
 
-  for (let first = 0; first < pieceCount;) {
-    let end = first + 1;
-    let estimatedWidth = shapePieces(first, end).width;
-    for (; end < pieceCount && estimatedWidth <= maxWidth; end += 1) {
-      estimatedWidth += shapePieces(end, end + 1).width;
+  const lines: TextLine[] = [];
+  let firstIndex = 0;
+  while (firstIndex < pieces.length) {
+    let count = countFittingPieces(pieces, firstIndex, maxWidth);
+    // Joined letters can be wider than the same letters measured apart.
+    while (count > 1 && shapePieces(firstIndex, count).width > maxWidth) {
+      count -= 1;
     }
-    // The estimate ignores the spaces between pieces and the joining of letters.
-    let line = shapePieces(first, end);
-    while (line.width > maxWidth && end > first + 1) {
-      end -= 1;
-      line = shapePieces(first, end);
-    }
-    lines.push(line);
-    first = end;
+    lines.push(shapePieces(firstIndex, count));
+    firstIndex += count;
   }
   return lines;
 }
@@ -56,19 +73,14 @@ function fillLines(paragraph: string, shapeRange: ShapeRange, maxWidth: number):
 function wrapParagraph(fonts: FontSet, paragraph: string, style: TextStyle, maxWidth: number) {
   const embedding = isSimpleText(paragraph) ? undefined : bidi.getEmbeddingLevels(paragraph);
   const shapeRange: ShapeRange = (start, end) =>
-    shapeLine(
-      fonts,
-      paragraph.slice(start, end).trimEnd(),
-      style,
-      embedding?.levels.subarray(start, end),
-    );
+    shapeLine(fonts, paragraph.slice(start, end), style, embedding?.levels.subarray(start, end));
 
-  const wholeLine = shapeRange(0, paragraph.length);
-  if (wholeLine.width <= maxWidth) {
+  const wholeLine = paragraph.length <= MAX_LINE_LENGTH ? shapeRange(0, paragraph.length) : null;
+  if (wholeLine && wholeLine.width <= maxWidth) {
     return [wholeLine];
   }
   const lines = fillLines(paragraph, shapeRange, maxWidth);
-  const isRightToLeft = embedding?.paragraphs[0]?.level === 1;
+  const isRightToLeft = isRightToLeftLevel(embedding?.paragraphs[0]?.level ?? 0);
   return isRightToLeft ? lines.map((line) => ({ ...line, indent: maxWidth - line.width })) : lines;
 }
 
@@ -91,7 +103,7 @@ export function truncateText(
   style: TextStyle,
   maxWidth: number,
 ): string {
-  const flatText = splitParagraphs(text).join(' ').slice(0, MAX_TRUNCATED_LENGTH);
+  const flatText = splitParagraphs(text).join(' ').slice(0, MAX_LINE_LENGTH);
   if (wrapText(fonts, flatText, style, maxWidth).length === 1) {
     return flatText;
   }

@@ -86,6 +86,17 @@ function selectOpenAddenda(tx: Transaction) {
     );
 }
 
+const NEWEST_FIRST = [desc(rentals.createdAt), desc(getInsertionOrder(rentals))];
+
+/** With the limit on the outer query, SQLite would summarise every rental before it sorts them. */
+function selectNewestRentalIds(tx: Transaction, limit: number) {
+  return tx
+    .select({ id: rentals.id })
+    .from(rentals)
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit);
+}
+
 /** Newest first. One statement, whose cost depends on `limit` and not on the number of rentals. */
 export async function listRentalSummaries(
   tx: Transaction,
@@ -103,8 +114,8 @@ export async function listRentalSummaries(
     .innerJoin(pickupStage, matchStage(pickupStage, 'pickup'))
     .innerJoin(returnStage, matchStage(returnStage, 'return'))
     .leftJoin(coverPhoto, eq(coverPhoto.id, selectCoverPhotoId(tx)))
-    .orderBy(desc(rentals.createdAt), desc(getInsertionOrder(rentals)))
-    .limit(limit);
+    .where(inArray(rentals.id, selectNewestRentalIds(tx, limit)))
+    .orderBy(...NEWEST_FIRST);
 
   return rows.map((row) => ({
     rental: row.rental,

@@ -2,13 +2,13 @@ import {
   type CaptureScope,
   createMarkShot,
   createSlotShot,
-  findPickupPhoto,
+  getShotId,
   getShotStatus,
   isAddendumScope,
   isSameShot,
   type Shot,
 } from './captureShots';
-import { findOpenPhotoSet } from './rentalRecord';
+import { findOpenPhotoSet, getStagePhotos } from './rentalRecord';
 import {
   getOptionalSlotKeys,
   GUIDED_SLOT_KEYS,
@@ -32,13 +32,13 @@ export function getPaperworkShots({ stageKind }: CaptureScope): Shot[] {
  * each damage mark right after the clearest view of its zone, and the optional shots at the end.
  */
 export function getLap(scope: CaptureScope): Shot[] {
-  const hasPickupPhoto = (shot: Shot) => findPickupPhoto(scope, shot) !== undefined;
+  const pickupPhotos = scope.stageKind === 'return' ? getStagePhotos(scope.record, 'pickup') : [];
+  const pickupShotIds = new Set(pickupPhotos.map(getShotId));
+  const hasPickupPhoto = (shot: Shot) => pickupShotIds.has(getShotId(shot));
+  const markShots = scope.record.damageMarks.map(createMarkShot).filter(hasPickupPhoto);
   const guidedAndMarkShots = GUIDED_SLOT_KEYS.flatMap((slotKey) => [
     createSlotShot(slotKey),
-    ...scope.record.damageMarks
-      .filter(({ zone }) => ZONES[zone].slotKeys.find(isGuidedSlot) === slotKey)
-      .map(createMarkShot)
-      .filter(hasPickupPhoto),
+    ...markShots.filter(({ zone }) => zone && ZONES[zone].slotKeys.find(isGuidedSlot) === slotKey),
   ]);
   return [...guidedAndMarkShots, ...getOptionalShots(scope).filter(hasPickupPhoto)];
 }

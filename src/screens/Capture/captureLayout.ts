@@ -19,14 +19,15 @@ export interface CaptureLayout {
   frameAspect: Size;
   /** Whether the header and the instruction are beside the viewfinder, and not above and over it. */
   isHeaderInPanel: boolean;
-  /** One row of controls, without the strip of shots. */
+  /** All controls share the shutter's row. */
   isCompact: boolean;
+  hasShotStrip: boolean;
   hasInlineChecklist: boolean;
   viewfinderStyle: ViewStyle;
   panelStyle: ViewStyle;
 }
 
-type Arrangement = Omit<CaptureLayout, 'frameAspect' | 'hasInlineChecklist'>;
+type Arrangement = Omit<CaptureLayout, 'frameAspect' | 'hasShotStrip' | 'hasInlineChecklist'>;
 
 /** `size` is the window inside its insets. */
 function getArrangement({ fold, insets, isLandscape }: DisplayLayout, size: Size): Arrangement {
@@ -74,6 +75,7 @@ export function getCaptureLayout(display: DisplayLayout): CaptureLayout {
     ...arrangement,
     frameAspect: display.isLandscape ? LANDSCAPE_FRAME : PORTRAIT_FRAME,
     isCompact: arrangement.isCompact || display.isTextLarge,
+    hasShotStrip: !display.isTextLarge && (arrangement.isHeaderInPanel || !arrangement.isCompact),
     hasInlineChecklist:
       arrangement.direction === 'row' &&
       size.height / display.fontScale >= MIN_CHECKLIST_PANEL_HEIGHT,

@@ -1,7 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { usePlatform } from '../../../components/PlatformContext';
-import { Button, MessageView } from '../../../components/ui';
+import { Button, IconDisc, Stack, Text } from '../../../components/ui';
+import { sizes, spacing } from '../../../design-system';
 import type { Camera, CameraProblem } from '../hooks/useCamera';
 
 const PROBLEM_TEXT: Record<CameraProblem, { title: string; cause: string }> = {
@@ -36,20 +37,29 @@ export function CameraProblemView({ camera, problem }: { camera: Camera; problem
 
   return (
     <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
-      <MessageView
-        icon="camera-outline"
-        tone="warning"
-        title={title}
-        message={`${cause} You can still import photos.`}
-        action={action}
-      >
+      <IconDisc icon="camera-outline" tone="warning" />
+      <Text role="heading" variant="heading" isCentered>
+        {title}
+      </Text>
+      <Text color="textSecondary" isCentered style={styles.message}>
+        {cause} You can still import photos.
+      </Text>
+      <Stack>
+        <Button {...action} />
         {action !== settingsAction && <Button variant="plain" {...settingsAction} />}
-      </MessageView>
+      </Stack>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   scroll: { flex: 1 },
-  content: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  message: { maxWidth: sizes.maxDialogWidth, paddingBottom: spacing.xs },
 });

@@ -14,6 +14,9 @@ import type { Capture } from '../useCaptureScreen';
 import { CameraText } from './CameraText';
 import { LapProgress } from './LapProgress';
 
+/** A wrapped line would resize the camera frame from one shot to the next. */
+const MAX_CONTEXT_FONT_SCALE = 1.2;
+
 export function CaptureHeader({ capture }: { capture: Capture }) {
   const navigation = useNavigation();
   const { scope, shot, camera } = capture;
@@ -29,7 +32,12 @@ export function CaptureHeader({ capture }: { capture: Capture }) {
           <CameraText role="heading" variant="cardTitle" numberOfLines={2} isCentered>
             {title}
           </CameraText>
-          <CameraText variant="caption" color="onDarkSecondary" isCentered>
+          <CameraText
+            variant="caption"
+            color="onDarkSecondary"
+            maxFontSizeMultiplier={MAX_CONTEXT_FONT_SCALE}
+            isCentered
+          >
             {context}
           </CameraText>
         </Stack>

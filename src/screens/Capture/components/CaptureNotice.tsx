@@ -10,7 +10,7 @@ import { createThemedStyles, radii, sizes, spacing } from '../../../design-syste
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { CameraText } from './CameraText';
 
-interface CaptureNoticeProps {
+export interface CaptureNoticeProps {
   tone: 'warning' | 'error';
   icon: IconName;
   message: string;

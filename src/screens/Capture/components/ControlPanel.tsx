@@ -28,7 +28,9 @@ export function ControlPanel({ capture, layout }: { capture: Capture; layout: Ca
             </ScrollView>
           </>
         )}
-        {!layout.isCompact && <ShotStrip capture={capture} />}
+        {layout.hasShotStrip && (
+          <ShotStrip capture={capture} hasChecklistButton={!layout.isCompact} />
+        )}
         <ShutterBar capture={capture} isCompact={layout.isCompact} />
       </View>
     </View>

@@ -16,8 +16,13 @@ const CHIP_HEIGHT = 36;
 /** Leaves the end of the previous chip in view. */
 const CURRENT_CHIP_INSET = 64;
 
-/** The checklist button, then the shots around the current one. */
-export function ShotStrip({ capture }: { capture: Capture }) {
+interface ShotStripProps {
+  capture: Capture;
+  hasChecklistButton: boolean;
+}
+
+/** The shots around the current one. */
+export function ShotStrip({ capture, hasChecklistButton }: ShotStripProps) {
   const styles = useStyles();
   const { scope, shot: currentShot } = capture;
   const shots = isAddedDamage(scope, currentShot)
@@ -33,16 +38,18 @@ export function ShotStrip({ capture }: { capture: Capture }) {
   }, [currentChipX, isMotionReduced]);
 
   return (
-    <Row gap="xs" style={styles.strip}>
-      <Touchable
-        aria-label="Checklist"
-        onPress={() => capture.openSheet('checklist')}
-        style={styles.target}
-      >
-        <View style={styles.chip}>
-          <Icon name="list" color="onDark" />
-        </View>
-      </Touchable>
+    <Row style={styles.strip}>
+      {hasChecklistButton && (
+        <Touchable
+          aria-label="Checklist"
+          onPress={() => capture.openSheet('checklist')}
+          style={styles.target}
+        >
+          <View style={styles.chip}>
+            <Icon name="list" color="onDark" />
+          </View>
+        </Touchable>
+      )}
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -94,8 +101,8 @@ function ShotChip(props: { capture: Capture; shot: Shot; isCurrent?: boolean }) 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { paddingLeft: spacing.md, paddingTop: spacing.xs },
-  chips: { gap: spacing.sm, paddingLeft: spacing.xs, paddingRight: spacing.md },
+  strip: { paddingLeft: spacing.md },
+  chips: { gap: spacing.sm, paddingRight: spacing.md },
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: CHIP_HEIGHT,

@@ -8,7 +8,7 @@ import type { Capture } from '../useCaptureScreen';
 import { CameraText } from './CameraText';
 import { ControlButton } from './ControlButton';
 
-const SHUTTER_SIZE = 76;
+const SHUTTER_SIZE = 72;
 
 const STEP_BUTTONS: Record<StepAction, { label: string; icon: IconName; isPrimary?: boolean }> = {
   skip: { label: 'Skip', icon: 'play-skip-forward-outline' },
@@ -26,7 +26,7 @@ export function ShutterBar({ capture, isCompact }: { capture: Capture; isCompact
   const addDamage = () => capture.openSheet('zone');
 
   return (
-    <View style={styles.bar}>
+    <View style={isCompact ? styles.compactBar : styles.bar}>
       <Row style={styles.controls}>
         {isCompact && (
           <ControlButton
@@ -79,7 +79,8 @@ export function ShutterBar({ capture, isCompact }: { capture: Capture; isCompact
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { paddingTop: spacing.xs },
-  controls: { gap: 0, justifyContent: 'space-evenly', paddingVertical: spacing.xs },
+  compactBar: { paddingVertical: spacing.sm },
+  controls: { gap: 0, justifyContent: 'space-evenly' },
   shutterRing: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,

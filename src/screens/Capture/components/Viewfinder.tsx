@@ -13,12 +13,22 @@ import { useZoom } from '../hooks/useZoom';
 import type { Capture } from '../useCaptureScreen';
 import { CameraFrame } from './CameraFrame';
 import { CameraProblemView } from './CameraProblemView';
-import { CaptureNotices } from './CaptureNotices';
+import { CaptureNotice } from './CaptureNotice';
+import { findNotice } from './findNotice';
 import { Instruction } from './Instruction';
 import { LocationChip, StatusChip, ZoomButton } from './ViewfinderChips';
 import { ViewfinderFooter } from './ViewfinderFooter';
 
 const PICKUP_OVERLAY_OPACITY = 0.4;
+const MIN_CONTROLS_SIDE = 288;
+
+/** The controls float on the frame, and spread into the area around it only if it is too small. */
+function getControlsSize(frame: Size, area: Size): Size {
+  return {
+    width: Math.max(frame.width, Math.min(area.width, MIN_CONTROLS_SIDE)),
+    height: Math.max(frame.height, Math.min(area.height, MIN_CONTROLS_SIDE)),
+  };
+}
 
 function isTurned(photo: Size, frame: Size): boolean {
   return (photo.width - photo.height) * (frame.width - frame.height) < 0;
@@ -33,6 +43,9 @@ export function Viewfinder({ capture, layout }: { capture: Capture; layout: Capt
   const pickupPhoto = findPickupPhoto(scope, shot);
   const [isOverlayOn, setIsOverlayOn] = useState(false);
   const isLive = camera.problem === null;
+  const notice = findNotice(capture);
+  // On a small frame, a notice above the thumbnails would cover the car.
+  const hasFooter = !(notice && layout.isCompact);
 
   return (
     <View testID="viewfinder" onLayout={onLayout} style={[styles.area, layout.viewfinderStyle]}>
@@ -56,7 +69,7 @@ export function Viewfinder({ capture, layout }: { capture: Capture; layout: Capt
           )
         )}
       </CameraFrame>
-      <Stack gap="sm" style={styles.controls}>
+      <Stack gap="sm" style={[styles.controls, isLive ? getControlsSize(frame, size) : size]}>
         {camera.problem ? (
           <CameraProblemView camera={camera} problem={camera.problem} />
         ) : (
@@ -66,20 +79,22 @@ export function Viewfinder({ capture, layout }: { capture: Capture; layout: Capt
               <Row gap="xs" isWrapping style={styles.statusChips}>
                 <LocationChip status={capture.locationStatus} />
                 {pickupPhoto && isTurned(getUprightSize(pickupPhoto), layout.frameAspect) && (
-                  <StatusChip icon="sync" label="Turn the phone to match pickup" isHighlighted />
+                  <StatusChip icon="sync" label="Turn the phone to match" isHighlighted />
                 )}
               </Row>
               <ZoomButton zoom={zoom} />
             </Row>
           </Stack>
         )}
-        <CaptureNotices capture={capture} />
-        <ViewfinderFooter
-          capture={capture}
-          pickupPhoto={isLive ? pickupPhoto : undefined}
-          isOverlayOn={isOverlayOn}
-          onToggleOverlay={() => setIsOverlayOn(!isOverlayOn)}
-        />
+        {notice && <CaptureNotice {...notice} />}
+        {hasFooter && (
+          <ViewfinderFooter
+            capture={capture}
+            pickupPhoto={isLive ? pickupPhoto : undefined}
+            isOverlayOn={isOverlayOn}
+            onToggleOverlay={() => setIsOverlayOn(!isOverlayOn)}
+          />
+        )}
       </Stack>
     </View>
   );
@@ -90,7 +105,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   pickupOverlay: { flex: 1, opacity: PICKUP_OVERLAY_OPACITY },
   // `box-none` lets a tap or a pinch between the controls reach the camera.
-  controls: { position: 'absolute', inset: spacing.sm, pointerEvents: 'box-none' },
+  controls: { position: 'absolute', padding: spacing.sm, pointerEvents: 'box-none' },
   guides: { overflow: 'hidden', pointerEvents: 'box-none' },
   chips: { alignItems: 'flex-start', pointerEvents: 'box-none' },
   statusChips: { flex: 1, paddingTop: spacing.sm, pointerEvents: 'none' },

@@ -37,7 +37,10 @@ export function useCaptureActions(options: CaptureActionOptions) {
   const [shutterCount, setShutterCount] = useState(0);
   const { isBusy, runExclusive } = useExclusiveAction();
   const quality = useQualityHint();
-  const flow = useShotFlow(scope, options.initialShot, quality.isChecking || quality.hint !== null);
+  // Leaving at once would hide a hint about the last photo, or send the second press of a double
+  // tap to the Finish sheet, whose buttons are where the shutter was.
+  const isFinishDeferred = isBusy || quality.isChecking || quality.hint !== null;
+  const flow = useShotFlow(scope, options.initialShot, isFinishDeferred);
   const saving = usePhotoSaving(scope, { onSaved: handleSavedPhoto, onError: showError });
   const { shot } = flow;
 
@@ -104,7 +107,7 @@ export function useCaptureActions(options: CaptureActionOptions) {
     skip: skipShot,
     next: async () => flow.advanceFrom(shot),
     resume: async () => flow.resumeLap(),
-    finish: async () => flow.openFinishSheet(),
+    finish: async () => flow.requestFinish(),
   };
 
   return {

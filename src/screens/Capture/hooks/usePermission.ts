@@ -22,8 +22,14 @@ export function usePermission(name: PermissionName, isNeeded: boolean) {
       hasPromptedRef.current = true;
       return permissions.request(name);
     }
+    // Android's check cannot tell a blocked permission from a requestable one; only a request can.
+    function updateStatus(nextStatus: PermissionStatus) {
+      setStatus((known) =>
+        known === 'blocked' && nextStatus === 'requestable' ? known : nextStatus,
+      );
+    }
     if (isNeeded) {
-      getStatus().then(setStatus, () => setStatus('unavailable'));
+      getStatus().then(updateStatus, () => setStatus('unavailable'));
     }
   }, [isNeeded, name, permissions]);
 

@@ -13,14 +13,11 @@ import type { Photo } from '../../../domain/types';
 import type { RootStackParamList } from '../../../navigation/routes';
 import { useShotSelection } from './useShotSelection';
 
-/**
- * Moves from shot to shot, and on to the Finish sheet after the last one. While `isFinishDeferred`,
- * the screen stays open so that the renter can still see a hint about the last photo.
- */
+/** Moves from shot to shot and, after the last, to the Finish sheet once `isFinishDeferred` is false. */
 export function useShotFlow(scope: CaptureScope, initialShot: Shot, isFinishDeferred: boolean) {
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const selection = useShotSelection(scope, initialShot);
-  const [isLapEnded, setIsLapEnded] = useState(false);
+  const [isFinishRequested, setIsFinishRequested] = useState(false);
   const rentalId = scope.record.rental.id;
   const stageToFinish = getOpenPhotos(scope).length > 0 ? scope.stageKind : undefined;
 
@@ -30,14 +27,14 @@ export function useShotFlow(scope: CaptureScope, initialShot: Shot, isFinishDefe
   );
 
   useEffect(() => {
-    if (isLapEnded && !isFinishDeferred) {
-      setIsLapEnded(false);
+    if (isFinishRequested && !isFinishDeferred) {
+      setIsFinishRequested(false);
       openFinishSheet();
     }
-  }, [isLapEnded, isFinishDeferred, openFinishSheet]);
+  }, [isFinishRequested, isFinishDeferred, openFinishSheet]);
 
   function selectShot(shot: Shot) {
-    setIsLapEnded(false);
+    setIsFinishRequested(false);
     selection.selectShot(shot);
   }
 
@@ -47,7 +44,7 @@ export function useShotFlow(scope: CaptureScope, initialShot: Shot, isFinishDefe
       selectShot(nextShot);
     } else {
       // After a retake the screen stays open, to offer Undo.
-      setIsLapEnded(getShotStatus(scope, shot) !== 'taken');
+      setIsFinishRequested(getShotStatus(scope, shot) !== 'taken');
     }
   }
 
@@ -76,6 +73,7 @@ export function useShotFlow(scope: CaptureScope, initialShot: Shot, isFinishDefe
     continueAfterPhoto,
     resumeLap,
     openFinishSheet,
-    cancelFinish: () => setIsLapEnded(false),
+    requestFinish: () => setIsFinishRequested(true),
+    cancelFinish: () => setIsFinishRequested(false),
   };
 }

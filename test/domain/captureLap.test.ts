@@ -1,0 +1,171 @@
+import {
+  findNextShot,
+  findResumeShot,
+  getLap,
+  getStepAction,
+  isAdvancedByPhoto,
+} from '../../src/domain/captureLap';
+import { createNewDamageShot, createSlotShot } from '../../src/domain/captureShots';
+import { GUIDED_SLOT_KEYS } from '../../src/domain/slots';
+import { createCaptureRental } from './createCaptureRental';
+
+const getSlotKeys = (shots) => shots.map(({ slotKey }) => slotKey);
+
+describe('getLap', () => {
+  test('pickup asks for the 22 guided shots, whatever else was photographed', async () => {
+    const rental = await createCaptureRental();
+    await rental.takePhoto({ zone: 'bonnet' });
+    await rental.takePhoto({ slotKey: 'extra_roof' });
+
+    expect(getSlotKeys(getLap(await rental.getScope()))).toEqual(GUIDED_SLOT_KEYS);
+  });
+
+  test('return asks for a pickup mark right after the clearest view of its zone', async () => {
+    const rental = await createCaptureRental();
+    const { damageMarkId } = await rental.takePhoto({ zone: 'sill_left' });
+    await rental.finishPickup();
+
+    const lap = getLap(await rental.getScope('return'));
+
+    expect(lap.slice(3, 6)).toMatchObject([
+      { slotKey: 'exterior_left' },
+      { slotKey: 'damage', zone: 'sill_left', damageMarkId },
+      { slotKey: 'glass_left' },
+    ]);
+  });
+
+  test('return ends with the optional shots taken at pickup, but not its paperwork', async () => {
+    const rental = await createCaptureRental();
+    await rental.takePhoto({ slotKey: 'extra_keys' });
+    await rental.takePhoto({ slotKey: 'paperwork_agreement' });
+    await rental.finishPickup();
+
+    const lap = getLap(await rental.getScope('return'));
+
+    expect(getSlotKeys(lap)).toEqual([...GUIDED_SLOT_KEYS, 'extra_keys']);
+  });
+
+  test('return does not ask for damage first marked at return', async () => {
+    const rental = await createCaptureRental();
+    await rental.takePhoto();
+    await rental.finishPickup();
+    await rental.takePhoto({ stageKind: 'return', zone: 'roof' });
+
+    expect(getLap(await rental.getScope('return'))).toHaveLength(22);
+  });
+});
+
+describe('findResumeShot', () => {
+  test('a new stage starts at the front', async () => {
+    const rental = await createCaptureRental();
+
+    expect(findResumeShot(await rental.getScope()).slotKey).toBe('exterior_front');
+  });
+
+  test('resumes after the latest shot, not at the first gap', async () => {
+    const rental = await createCaptureRental();
+    await rental.takePhoto({ slotKey: 'exterior_rear' });
+
+    expect(findResumeShot(await rental.getScope()).slotKey).toBe('glass_rear');
+  });
+
+  test('a finished stage has no lap to resume', async () => {
+    const rental = await createCaptureRental();
+    await rental.takePhoto();
+    await rental.finishPickup();
+
+    expect(findResumeShot(await rental.getScope())).toBeUndefined();
+  });
+});
+
+describe('findNextShot', () => {
+  const findNextSlotKey = (scope, slotKey) => findNextShot(scope, createSlotShot(slotKey))?.slotKey;
+
+  test('passes over taken and skipped shots', async () => {
+    const rental = await createCaptureRental();
+    await rental.takePhoto({ slotKey: 'exterior_front_left' });
+    await rental.skipSlots(['wheel_front_left']);
+
+    expect(findNextSlotKey(await rental.getScope(), 'exterior_front')).toBe('exterior_left');
+  });
+
+  test('wraps around to a shot that was jumped over', async () => {
+    const rental = await createCaptureRental();
+
+    expect(findNextSlotKey(await rental.getScope(), 'energy_level')).toBe('exterior_front');
+  });
+
+  test('finds nothing after the only remaining shot', async () => {
+    const rental = await createCaptureRental();
+    await rental.skipSlots(GUIDED_SLOT_KEYS.slice(1));
+
+    expect(findNextSlotKey(await rental.getScope(), 'exterior_front')).toBeUndefined();
+  });
+
+  test('passes over a skipped pickup mark', async () => {
+    const rental = await createCaptureRental();
+    const { damageMarkId } = await rental.takePhoto({ zone: 'bonnet' });
+    await rental.finishPickup();
+
+    const scope = await rental.getScope('return', [damageMarkId]);
+
+    expect(findNextSlotKey(scope, 'exterior_front')).toBe('exterior_front_left');
+  });
+
+  test.each([
+    ['electric', 'extra_charging_cable'],
+    ['fuel', 'extra_sill_right'],
+  ])('after the spare wheel, a %s car is asked for %s', async (powerType, expectedSlotKey) => {
+    const rental = await createCaptureRental({ powerType });
+
+    expect(findNextSlotKey(await rental.getScope(), 'extra_spare_wheel')).toBe(expectedSlotKey);
+  });
+
+  test('the last optional shot leads back to an unfinished lap', async () => {
+    const rental = await createCaptureRental();
+    await rental.takePhoto();
+
+    expect(findNextSlotKey(await rental.getScope(), 'extra_keys')).toBe('exterior_front_left');
+  });
+});
+
+describe('isAdvancedByPhoto', () => {
+  test.each([
+    ['a guided shot', createSlotShot('odometer'), true],
+    ['an optional shot', createSlotShot('extra_roof'), true],
+    ['paperwork', createSlotShot('paperwork_agreement'), false],
+    ['added damage', createNewDamageShot('roof'), false],
+  ])('for %s', async (_name, shot, expected) => {
+    const rental = await createCaptureRental();
+
+    expect(isAdvancedByPhoto(await rental.getScope(), shot)).toBe(expected);
+  });
+
+  test('a second return photo of a pickup mark does not advance', async () => {
+    const rental = await createCaptureRental();
+    const photo = await rental.takePhoto({ zone: 'bonnet' });
+    await rental.finishPickup();
+    await rental.takePhoto({ stageKind: 'return', damageMarkId: photo.damageMarkId });
+
+    expect(isAdvancedByPhoto(await rental.getScope('return'), photo)).toBe(false);
+  });
+});
+
+describe('getStepAction', () => {
+  const frontShot = createSlotShot('exterior_front');
+
+  test('a taken shot offers Next, so that its photo is not marked as skipped', async () => {
+    const rental = await createCaptureRental();
+    await rental.takePhoto();
+
+    expect(getStepAction(await rental.getScope(), frontShot)).toBe('next');
+  });
+
+  test('a taken shot offers Finish when nothing remains', async () => {
+    const rental = await createCaptureRental();
+    await rental.takePhoto();
+    await rental.skipSlots(GUIDED_SLOT_KEYS.slice(1));
+
+    expect(getStepAction(await rental.getScope(), frontShot)).toBe('finish');
+  });
+});

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes, spacing } from '../../design-system';
+
+export const styles = StyleSheet.create({
+  row: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+});

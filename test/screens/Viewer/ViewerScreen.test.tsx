@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+
+import { completeStage } from '../../support/factories';
+import { openRental } from '../../support/openRental';
+
+async function openViewer() {
+  const { app, arranged } = await openRental((services, rentalId) =>
+    completeStage(services, {
+      rentalId,
+      slotKeys: ['exterior_front', 'odometer'],
+      location: { lat: 38.77422, lon: -9.13421 },
+    }),
+  );
+  await app.pressButton('View 2 pickup photos');
+  await app.pressButton('Front');
+  await screen.findByText('Pickup · 1 of 2');
+  return { app, photos: arranged.photos };
+}
+
+test('shows the time with its offset, the coordinates and the full hash', async () => {
+  const { photos } = await openViewer();
+
+  expect(screen.getByText(/9:00:20.*\(UTC\+1\)/)).toBeOnTheScreen();
+  expect(screen.getByText('38.77422, -9.13421 · within 8 m')).toBeOnTheScreen();
+  expect(screen.getByText(photos[0].sha256)).toBeOnTheScreen();
+});
+
+test('moves to the next photo', async () => {
+  const { app } = await openViewer();
+
+  await app.pressButton('Next photo');
+
+  expect(screen.getByRole('heading', { name: 'Odometer' })).toBeOnTheScreen();
+});
+
+test('saves a note', async () => {
+  const { app } = await openViewer();
+  await app.pressButton('Add a note');
+
+  await app.user.paste(await screen.findByLabelText('Note'), 'Chip by the badge');
+  await app.pressButton('Save note');
+
+  expect(await screen.findByText('Chip by the badge')).toBeOnTheScreen();
+});
+
+test('refuses a note of 2,001 characters', async () => {
+  const { app } = await openViewer();
+  await app.pressButton('Add a note');
+
+  await app.user.paste(await screen.findByLabelText('Note'), 'x'.repeat(2001));
+
+  expect(screen.getByRole('button', { name: 'Save note' })).toBeDisabled();
+});
+
+test('closing an edited note asks first', async () => {
+  const { app } = await openViewer();
+  await app.pressButton('Add a note');
+  await app.user.paste(await screen.findByLabelText('Note'), 'Chip');
+
+  await app.pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('deleting a photo shows the next one', async () => {
+  const { app } = await openViewer();
+
+  await app.pressButton('Delete photo');
+  await app.pressButton('Delete for good');
+
+  expect(await screen.findByText('Pickup · 1 of 1')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Odometer' })).toBeOnTheScreen();
+});

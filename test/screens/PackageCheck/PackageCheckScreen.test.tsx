@@ -2,8 +2,6 @@ import { readdirSync } from 'node:fs';
 
 import { screen, waitFor } from '@testing-library/react-native';
 
-// Exporting the sample needs the text decoder that the phone's entry point installs.
-import '../../../src/native/polyfills';
 import { restorePackage } from '../../../src/services/packages/restorePackage';
 import { listRentals } from '../../../src/services/rentals/listRentals';
 import {

@@ -29,11 +29,21 @@ export async function ignoreMissing<Result>(operation: Promise<Result>): Promise
   }
 }
 
-export async function getDirectory(path: string, options?: FileSystemGetDirectoryOptions) {
-  let directory = await navigator.storage.getDirectory();
-  for (const name of path.split('/').filter(Boolean)) {
-    directory = await directory.getDirectoryHandle(name, options);
-  }
+/** Each lookup is a round trip to the browser process, so handles are kept until a removal. */
+const directoryHandles = new Map<string, FileSystemDirectoryHandle>();
+
+export async function getDirectory(
+  path: string,
+  options?: FileSystemGetDirectoryOptions,
+): Promise<FileSystemDirectoryHandle> {
+  const directory =
+    directoryHandles.get(path) ??
+    (path === ''
+      ? await navigator.storage.getDirectory()
+      : await (
+          await getDirectory(getParentPath(path), options)
+        ).getDirectoryHandle(getFileName(path), options));
+  directoryHandles.set(path, directory);
   return directory;
 }
 
@@ -69,6 +79,11 @@ export async function removeEntry(path: string): Promise<void> {
   const parent = await ignoreMissing(getDirectory(getParentPath(path)));
   if (parent) {
     await ignoreMissing(parent.removeEntry(getFileName(path), { recursive: true }));
+  }
+  for (const cachedPath of directoryHandles.keys()) {
+    if (`${cachedPath}/`.startsWith(`${path}/`)) {
+      directoryHandles.delete(cachedPath);
+    }
   }
 }
 

@@ -17,11 +17,14 @@ import { updateStageDetails } from '../../src/services/stages/updateStageDetails
 import { requestTimestamp } from '../../src/services/timestamps/requestTimestamp';
 import { waitForTimestamps } from '../../src/services/timestamps/waitForTimestamps';
 import type { FakeFilePicker } from '../../test/fakes/fakeFilePicker';
-import { encodeScene } from '../node/encodeScene';
 import { listSamplePhotos } from '../node/samplePhotos';
+import { drawScene } from '../scenes/drawScene';
 import type { ManualClock } from '../shared/manualClock';
 
-const PHOTO_SIZE = { width: 1280, height: 960 };
+const PHOTO_SIZES = {
+  landscape: { width: 1280, height: 960 },
+  portrait: { width: 960, height: 1280 },
+};
 const SHOT_INTERVAL_MS = 13_000;
 const LOCATION_ACCURACY_M = 7;
 
@@ -36,6 +39,8 @@ interface SampleCar {
   /** The default is the colour of the car that the preview's camera shows. */
   paintColor?: string;
   location: Coordinates;
+  /** How the phone is held. Landscape by default. */
+  orientation?: 'landscape' | 'portrait';
   /** Shown on the dashboard in the photos, and recorded by `setDetails`. */
   readings?: Partial<Record<StageKind, { odometerReading: number; energyLevelPercent: number }>>;
 }
@@ -155,18 +160,19 @@ export class SampleRecorder {
 
   /** Writes the photo that a camera would deliver and returns its temporary path. */
   private async drawPhoto(stageKind: StageKind, slotKey: SlotKey, zone: ZoneKey | null = null) {
-    const { files } = this.device.context.platform;
-    const { fields, paintColor, readings } = this.car;
-    const path = `${files.cacheDirectory}/${nanoid()}.jpg`;
+    const { fields, paintColor, readings, orientation = 'landscape' } = this.car;
+    const car = {
+      paintColor,
+      powerType: fields.powerType,
+      plate: fields.plate ?? undefined,
+      ...readings?.[stageKind],
+    };
     const samplePhotos = await listSamplePhotos();
-    const samplePhoto = samplePhotos[SLOT_KEYS.indexOf(slotKey) % samplePhotos.length];
-    if (samplePhoto) {
-      await sharp(samplePhoto).autoOrient().resize(PHOTO_SIZE).jpeg().toFile(path);
-    } else {
-      const car = { paintColor, powerType: fields.powerType, ...readings?.[stageKind] };
-      const scene = { ...car, slotKey, stageKind, zone, orientation: 'landscape' } as const;
-      await files.writeBytes(path, await encodeScene(scene, PHOTO_SIZE.width));
-    }
+    const source =
+      samplePhotos[SLOT_KEYS.indexOf(slotKey) % samplePhotos.length] ??
+      Buffer.from(drawScene({ ...car, slotKey, stageKind, zone, orientation }));
+    const path = `${this.device.context.platform.files.cacheDirectory}/${nanoid()}.jpg`;
+    await sharp(source).autoOrient().resize(PHOTO_SIZES[orientation]).jpeg().toFile(path);
     return path;
   }
 }

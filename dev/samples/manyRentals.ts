@@ -33,9 +33,6 @@ export async function recordManyRentals(device: SampleDevice): Promise<void> {
     if (remainingCount <= PHOTOGRAPHED_RENTAL_COUNT) {
       await recorder.takePhotos('pickup', ['exterior_front_left']);
       await recorder.finish('pickup');
-      device.clock.setTime(getSampleTime(dayOffset + 2, 17, 0));
-      await recorder.takePhotos('return', ['exterior_front_left']);
-      await recorder.finish('return');
     }
   }
 }

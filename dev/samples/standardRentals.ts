@@ -65,6 +65,7 @@ async function recordCurrentRental(device: SampleDevice): Promise<void> {
   device.clock.setTime(getSampleTime(-5, 10, 42));
   const recorder = await SampleRecorder.create(device, {
     location: SIMULATED_COORDINATES,
+    orientation: 'portrait',
     readings: { pickup: { odometerReading: 18204, energyLevelPercent: 92 } },
     fields: {
       vehicleLabel: 'VW Golf',

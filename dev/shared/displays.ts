@@ -40,6 +40,14 @@ export const DISPLAYS = {
     insets: { top: 24, right: 0, bottom: 20, left: 0 },
     fold: null,
   },
+  unfolded: {
+    label: 'Unfolded',
+    width: 700,
+    height: 840,
+    cornerRadius: 20,
+    insets: { top: 28, right: 0, bottom: 20, left: 0 },
+    fold: null,
+  },
   fold: {
     label: 'Fold',
     width: 700,

@@ -8,6 +8,9 @@ import { PREVIEW_URL } from './browser';
 /** Covers Metro's first build of the bundle. */
 const LAUNCH_TIMEOUT_MS = 170_000;
 
+/** Longer than the app takes to look up a stored image. */
+const IMAGE_SETTLE_MS = 700;
+
 export interface OpenOptions {
   display?: DisplayName;
   /** Without it the device keeps its data, which is none in a new browser context. */
@@ -83,6 +86,28 @@ export class Preview {
   async chooseFile(path: string, openPicker: () => Promise<void>) {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), openPicker()]);
     await chooser.setFiles(path);
+  }
+
+  /** Waits until every image in the window is decoded and no other has appeared for a moment. */
+  async waitForImages() {
+    let previousSources: string | undefined;
+    let sources = await this.decodeVisibleImages();
+    while (sources !== previousSources) {
+      await this.page.waitForTimeout(IMAGE_SETTLE_MS);
+      previousSources = sources;
+      sources = await this.decodeVisibleImages();
+    }
+  }
+
+  private decodeVisibleImages() {
+    return this.page.evaluate(async () => {
+      const images = [...document.images].filter((image) => {
+        const { top, right, bottom, left } = image.getBoundingClientRect();
+        return bottom > 0 && right > 0 && top < window.innerHeight && left < window.innerWidth;
+      });
+      await Promise.allSettled(images.map((image) => image.decode()));
+      return images.map((image) => image.src).join();
+    });
   }
 
   private async resizeWindow(display: DisplayName) {

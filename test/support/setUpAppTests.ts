@@ -1,3 +1,6 @@
+// jest-expo installs Expo's globals, which the phone's entry point then corrects.
+import '../../src/native/polyfills';
+
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 

@@ -3,7 +3,8 @@ import type { Block, Page } from './types';
 
 /** The limit of many claim portals. */
 const TARGET_PAGE_COUNT = 20;
-const DEFAULT_MIN_SCALE = 0.8;
+/** Lets three large landscape photos share a page. */
+const DEFAULT_MIN_SCALE = 0.77;
 /** Tried in turn when the default gives too many pages. */
 const COMPACT_MIN_SCALES = [0.65, 0.5, 0.35];
 

@@ -13,6 +13,7 @@ export interface Section {
 }
 
 const SECTION_MARGIN = 20;
+const INTRODUCTION_MARGIN = 3;
 const ROW_MARGIN = 9;
 const TAG_PANEL = { paddingX: 4, paddingY: 0, radius: 3, stroke: COLORS.navy };
 
@@ -29,6 +30,7 @@ export function createSectionBlocks(fonts: FontSet, section: Section): Block[] {
   return [
     {
       ...heading,
+      height: heading.height + (introduction === undefined ? 0 : INTRODUCTION_MARGIN),
       marginTop: SECTION_MARGIN,
       isKeptWithNext: true,
       bookmark: title,

@@ -46,6 +46,18 @@ export function listImageKeys({ model }: ReportContext, photos: Photo[]): string
   return photos.filter((photo) => isPictured(model, photo)).map(({ id }) => id);
 }
 
+/** Fits `image` to the top left of `frame`, with a hairline that shows the edge of a white one. */
+export function drawImage(
+  { document }: Canvas,
+  image: PDFKit.Mixins.OpenedImage,
+  frame: Frame,
+): void {
+  const { x, y } = frame;
+  const { width, height } = fitSize(image, frame);
+  document.image(image, x, y, { width, height });
+  document.rect(x, y, width, height).lineWidth(0.4).stroke(COLORS.border);
+}
+
 /** Draws the whole of `photo` inside `frame`, or a placeholder that says why it cannot. */
 export function drawPicture(
   { model, fonts }: ReportContext,
@@ -53,10 +65,10 @@ export function drawPicture(
   photo: Photo,
   frame: Frame,
 ): void {
-  const { x, y, width, height } = frame;
+  const { x, y } = frame;
   const image = canvas.getImage(photo.id);
   if (image) {
-    canvas.document.image(image, x, y, { fit: [width, height] });
+    drawImage(canvas, image, frame);
   } else {
     createPlaceholder(fonts, describeAbsence(model, photo) ?? UNDECODABLE, frame).draw(
       canvas,

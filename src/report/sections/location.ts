@@ -7,6 +7,7 @@ import { MAP_IMAGE_KEY, type ReportContext } from '../context';
 import { createText } from '../layout/textBoxes';
 import type { Block } from '../layout/types';
 import type { Section } from '../parts/headings';
+import { drawImage } from '../parts/picture';
 import { createTableRow, createTextCell } from '../parts/table';
 import {
   describeMissingLocation,
@@ -14,7 +15,7 @@ import {
   hasLocation,
   type LocatedPhoto,
 } from '../reportModel';
-import { COLORS, CONTENT_WIDTH, TEXT_STYLES } from '../theme';
+import { CONTENT_WIDTH, TEXT_STYLES } from '../theme';
 
 const MAP_CAPTION = 'P is a pickup photo and R is a return photo. © Mapbox © OpenStreetMap';
 const MAP_SIZE = { width: CONTENT_WIDTH, height: (CONTENT_WIDTH * 2) / 3 };
@@ -33,8 +34,7 @@ function createMap({ fonts }: ReportContext): Block {
       const image = canvas.getImage(MAP_IMAGE_KEY);
       if (image) {
         const size = fitSize(image, { width: CONTENT_WIDTH, height: height - captionHeight });
-        canvas.document.image(image, x, y, size);
-        canvas.document.rect(x, y, size.width, size.height).lineWidth(0.5).stroke(COLORS.border);
+        drawImage(canvas, image, { ...size, x, y });
         caption.draw(canvas, x, y + size.height + 3);
       }
     },

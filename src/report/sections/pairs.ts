@@ -11,6 +11,9 @@ import { NOT_CAPTURED } from '../reportText';
 import { TEXT_STYLES } from '../theme';
 
 const UNCAPTURED_COLUMN_XS = [0, 142];
+const UNCAPTURED_ROW_PADDING = 3;
+/** Keeps the row clear of a caption above it. */
+const UNCAPTURED_ROW_MARGIN = 4;
 
 function listPairGroups(powerType: PowerType): { title: string; groups: SlotGroup[] }[] {
   const createGroup = (group: SlotGroup) => ({
@@ -27,10 +30,15 @@ function listPairGroups(powerType: PowerType): { title: string; groups: SlotGrou
 
 /** One line in place of two empty frames. */
 export function createUncapturedRow({ fonts }: ReportContext, label: string): Block {
-  return createTableRow(UNCAPTURED_COLUMN_XS, [
-    createTextCell(fonts, label, TEXT_STYLES.strong),
-    createTextCell(fonts, `${NOT_CAPTURED} at pickup or return`, TEXT_STYLES.secondary),
-  ]);
+  const row = createTableRow(
+    UNCAPTURED_COLUMN_XS,
+    [
+      createTextCell(fonts, label, TEXT_STYLES.strong),
+      createTextCell(fonts, `${NOT_CAPTURED} at pickup or return`, TEXT_STYLES.secondary),
+    ],
+    UNCAPTURED_ROW_PADDING,
+  );
+  return { ...row, marginTop: UNCAPTURED_ROW_MARGIN };
 }
 
 function createPairBlocks(context: ReportContext, pair: SlotPair): Block[] {

@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { TextDecoder as ExpoTextDecoder } from 'expo/src/winter/TextDecoder';
+
 import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
 import { createTestServices } from '../support/createTestServices';
 import { createRental, takePhoto } from '../support/factories';
@@ -7,9 +9,6 @@ import { createJpegFile } from '../support/createJpegFile';
 import { readPdf } from '../support/readPdf';
 
 const VEHICLE_LABEL = 'Škoda Ελλάδα 汽车';
-
-// The jest-expo preset installs Expo's phone globals and resolves packages as Metro does.
-const ExpoTextDecoder = TextDecoder;
 
 /** Loads the report code afresh, as fontkit creates its decoders on import. */
 async function buildPdf(installPolyfills) {
@@ -37,7 +36,8 @@ async function buildPdf(installPolyfills) {
   return Buffer.concat(chunks);
 }
 
-afterEach(() => {
+// The test setup has installed the polyfills. The phone starts with Expo's decoder.
+beforeEach(() => {
   globalThis.TextDecoder = ExpoTextDecoder;
 });
 

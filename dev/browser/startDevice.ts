@@ -10,6 +10,8 @@ import { DEVICE_DIRECTORY, removeEntry } from './opfs';
 import { fetchFromServer } from './previewServer';
 import { appearance, conditions, storeAccount } from './previewState';
 
+const SETTINGS_VISIT_MS = 100;
+
 /** Two tabs would overwrite each other's database, so this page holds a lock until it closes. */
 function acquireDeviceLock(): Promise<void> {
   return new Promise((resolve) => {
@@ -26,6 +28,16 @@ async function loadSampleSet(name: SampleSetName): Promise<void> {
   await extractZipBytes(new Uint8Array(archive), DEVICE_DIRECTORY);
 }
 
+/** Sends the app to the background and back. react-native-web derives `AppState` from visibility. */
+function simulateVisitToSettings(): void {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+  setTimeout(() => {
+    Reflect.deleteProperty(document, 'visibilityState');
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, SETTINGS_VISIT_MS);
+}
+
 /** Delivers the lifecycle events that a change of conditions implies on a phone. */
 function simulateLifecycle(current: Conditions, previous: Conditions): void {
   if ((current.map === 'noToken') !== (previous.map === 'noToken')) {
@@ -35,8 +47,7 @@ function simulateLifecycle(current: Conditions, previous: Conditions): void {
     current.cameraPermission !== previous.cameraPermission ||
     current.locationPermission !== previous.locationPermission
   ) {
-    // react-native-web reports this as `AppState` becoming active, as after the system settings.
-    document.dispatchEvent(new Event('visibilitychange'));
+    simulateVisitToSettings();
   }
 }
 

@@ -9,7 +9,7 @@ import type { SampleSetName } from '../shared/previewProtocol';
 const REPOSITORY_DIRECTORY = join(__dirname, '../..');
 
 /** An edit below one of these makes the cached archives stale. */
-const SOURCE_DIRECTORIES = ['src/database/migrations', 'dev/samples'];
+const SOURCE_DIRECTORIES = ['src/database/migrations', 'dev/samples', 'dev/scenes'];
 
 const cachedArchives = new Map<SampleSetName, { editTimeMs: number; bytes: Promise<Uint8Array> }>();
 

@@ -4,8 +4,8 @@ import type { ExportFileType } from '../../services/exports/exportFiles';
 import { Icon, type IconName, ListRow, Notice, TouchableCard } from '../ui';
 
 const FILE_DETAILS: Record<ExportFileType, { icon: IconName; title: string; use: string }> = {
-  pdf: { icon: 'document-text-outline', title: 'PDF report', use: 'to read' },
-  zip: { icon: 'archive-outline', title: 'ZIP package', use: 'to verify and keep' },
+  pdf: { icon: 'document-text-outline', title: 'PDF report', use: 'To read or print' },
+  zip: { icon: 'archive-outline', title: 'ZIP package', use: 'To verify and keep' },
 };
 
 interface ExportFileListProps {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { usePlatform } from '../PlatformContext';
 import { Button, Notice, TextField } from '../ui';
@@ -13,6 +12,8 @@ interface MessageEditorProps {
 /** Offers Copy because some share targets drop the text that accompanies a file. */
 export function MessageEditor({ message, hint, onChange }: MessageEditorProps) {
   const { clipboard } = usePlatform();
+  // The field grows with its text, so that no part of the message is sent unseen.
+  const [textHeight, setTextHeight] = useState<number>();
   const [copyResult, setCopyResult] = useState<{ message: string; isCopied: boolean }>();
   const currentResult = copyResult?.message === message ? copyResult : undefined;
 
@@ -28,7 +29,8 @@ export function MessageEditor({ message, hint, onChange }: MessageEditorProps) {
         label="Message"
         hint={hint}
         multiline
-        style={styles.input}
+        onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
+        style={{ minHeight: textHeight }}
         value={message}
         onChangeText={onChange}
       />
@@ -44,7 +46,3 @@ export function MessageEditor({ message, hint, onChange }: MessageEditorProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { minHeight: 280 },
-});

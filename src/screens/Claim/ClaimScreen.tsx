@@ -42,6 +42,8 @@ function ClaimView({ record, initialZone }: { record: RentalRecord; initialZone?
   return (
     <>
       <Screen
+        // Swapping the picker for the answer starts at the top again.
+        key={isPickerShown ? 'picker' : 'answer'}
         header={header}
         secondary={isAnswerShown && <ClaimAnswer record={record} claim={claim} />}
         footer={

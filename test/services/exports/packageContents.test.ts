@@ -2,9 +2,11 @@ import { createHash } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import sharp from 'sharp';
 
+import { restorePackage } from '../../../src/services/packages/restorePackage';
 import { deletePhoto } from '../../../src/services/photos/deletePhoto';
 import { updatePhotoNote } from '../../../src/services/photos/updatePhotoNote';
 import { createTemporaryDirectory } from '../../support/createTestPlatform';
+import { createTestServices } from '../../support/createTestServices';
 import { exportPackage } from '../../support/exportPackage';
 import { createJpegFile, finishStage, importPhoto, takePhoto } from '../../support/factories';
 import { setUpRental } from './exportSetup';
@@ -96,6 +98,24 @@ test('a deleted photo has no file but keeps its line in the hashed text', async 
 
   expect(manifest.photos[0]).toMatchObject({ file: null, omittedReason: 'deleted' });
   expect(computeSha256(entries['timestamps/pickup.txt'])).toBe(manifest.photoSets[0].manifestHash);
+});
+
+test('a photo that a restored package omitted stays omitted for the same reason', async () => {
+  const { services, context, rentalId } = await setUpRental();
+  const paperwork = await takePhoto(services, { rentalId, slotKey: 'paperwork_agreement' });
+  const { zipPath } = await exportPackage(context, rentalId);
+  const newPhone = await createTestServices();
+  await restorePackage(newPhone.context, { zipPath });
+
+  const { manifest } = await exportPackage(newPhone.context, rentalId, {
+    isPaperworkIncluded: true,
+  });
+
+  expect(manifest.photos[2]).toMatchObject({
+    sha256: paperwork.sha256,
+    file: null,
+    omittedReason: 'excluded',
+  });
 });
 
 test('a photo replaced by a retake is not exported', async () => {

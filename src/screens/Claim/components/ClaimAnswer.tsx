@@ -49,6 +49,7 @@ export function ClaimAnswer({ record, claim }: { record: RentalRecord; claim: Cl
         />
       )}
       <MessageEditor
+        key={zone}
         message={message}
         hint="Some apps drop the text when you share a file. If so, copy it and paste it in."
         onChange={(text) => claim.editMessage(zone, text)}

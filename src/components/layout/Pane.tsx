@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { createThemedStyles, sizes, spacing } from '../../design-system';
+import { CompactContext } from './CompactContext';
 import { useDisplayLayout } from './useDisplayLayout';
 import { useMeasuredSize } from './useMeasuredSize';
 
@@ -28,6 +29,7 @@ export function Pane({
   const styles = useStyles();
   const { insets, hasTwoPanes } = useDisplayLayout();
   const footerLayout = useMeasuredSize();
+  const columnStyle = [styles.column, useContext(CompactContext) && styles.compactColumn];
   const bottomInset = isAtBottom ? insets.bottom : 0;
 
   return (
@@ -37,7 +39,7 @@ export function Pane({
           tabIndex={0}
           bottomOffset={footerLayout.size.height + spacing.xxxl}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.scrollContent]}
+          contentContainerStyle={[columnStyle, styles.scrollContent]}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -54,7 +56,7 @@ export function Pane({
               { paddingBottom: bottomInset + spacing.md },
             ]}
           >
-            <View style={[styles.column, styles.footerContent]}>{footer}</View>
+            <View style={[columnStyle, styles.footerContent]}>{footer}</View>
           </View>
         </KeyboardStickyView>
       ) : null}
@@ -70,6 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'center',
     paddingHorizontal: spacing.lg,
   },
+  compactColumn: { paddingHorizontal: spacing.sm },
   scrollContent: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.lg },
   footer: { paddingTop: spacing.md, backgroundColor: colors.background },
   footerBar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },

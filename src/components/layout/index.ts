@@ -1,3 +1,4 @@
+export * from './CompactContext';
 export * from './Header';
 export * from './Pane';
 export * from './Screen';

@@ -1,16 +1,21 @@
+import { useContext } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { createThemedStyles, radii, shadows, spacing } from '../../design-system';
+import { CompactContext } from '../layout/CompactContext';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export function Card({ style, ...props }: ViewProps) {
+function useCardStyle() {
   const styles = useStyles();
-  return <View style={[styles.card, style]} {...props} />;
+  return [styles.card, useContext(CompactContext) && styles.compact];
+}
+
+export function Card({ style, ...props }: ViewProps) {
+  return <View style={[useCardStyle(), style]} {...props} />;
 }
 
 export function TouchableCard({ style, ...props }: TouchableProps) {
-  const styles = useStyles();
-  return <Touchable style={[styles.card, style]} {...props} />;
+  return <Touchable style={[useCardStyle(), style]} {...props} />;
 }
 
 export function Divider() {
@@ -28,5 +33,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
+  compact: { padding: spacing.md },
   divider: { height: 1, backgroundColor: colors.border },
 }));

@@ -1,4 +1,4 @@
-import { createThemedStyles, spacing } from '../../design-system';
+import { createThemedStyles } from '../../design-system';
 import { joinLabels } from '../../domain/format';
 import { TouchableCard } from './Card';
 import { Icon } from './Icon';
@@ -41,5 +41,5 @@ export function ChoiceCard({ value, isSelected, onPress, ...row }: ChoiceCardPro
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  selected: { borderWidth: 2, borderColor: colors.primary, padding: spacing.lg - 1 },
+  selected: { borderColor: colors.primary, boxShadow: `inset 0px 0px 0px 1px ${colors.primary}` },
 }));

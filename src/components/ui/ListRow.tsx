@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sizes, type Tone } from '../../design-system';
 import { joinLabels } from '../../domain/format';
+import { CompactContext } from '../layout/CompactContext';
+import { useDisplayLayout } from '../layout/useDisplayLayout';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Row, Stack } from './Stack';
@@ -20,9 +22,12 @@ export interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, icon, tone, leading, trailing }: ListRowProps) {
+  const isCompact = useContext(CompactContext);
+  const { isTextLarge } = useDisplayLayout();
+  const hasRoomForIcon = !isCompact && !isTextLarge;
   return (
-    <Row gap="md" style={styles.row}>
-      {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
+    <Row gap={isCompact ? 'sm' : 'md'} style={styles.row}>
+      {leading ?? (icon && hasRoomForIcon && <IconDisc icon={icon} tone={tone} />)}
       <Stack isFlexible>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (

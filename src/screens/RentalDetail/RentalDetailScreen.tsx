@@ -53,7 +53,7 @@ function RentalDetailView({ record, ...props }: RentalDetailProps & { record: Re
           secondary={
             <>
               <ToolTiles detail={detail} hasExportTile />
-              <DamageMapCard detail={detail} />
+              <DamageMapCard detail={detail} hasMarkList />
             </>
           }
           footer={<NextStepButton detail={detail} />}

@@ -3,8 +3,10 @@ import { createThemedStyles, radii, sizes, spacing } from '../../design-system';
 export const useStyles = createThemedStyles((colors) => ({
   wideScreen: { flex: 1, backgroundColor: colors.background },
   wideRow: { flex: 1, flexDirection: 'row' },
-  sidePane: { flex: 5 },
-  mapPane: { flex: 4, marginHorizontal: -spacing.sm },
+  compactRow: { marginHorizontal: spacing.xs },
+  stagePane: { flex: 5 },
+  pane: { flex: 4 },
+  mapPane: { marginHorizontal: -spacing.md },
 
   stageHeading: {
     flexGrow: 1,

@@ -19,7 +19,7 @@ async function saveReturnReading(readingText) {
       },
     });
   });
-  await app.pressButton('Return readings and note');
+  await app.pressButton(/^Return details/);
   await app.user.paste(await screen.findByLabelText('Odometer'), readingText);
   await app.pressButton('Save details');
   return app;

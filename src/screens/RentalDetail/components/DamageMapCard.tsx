@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Button, Card, Divider, Row, Text } from '../../../components/ui';
+import { Button, Card, Row, Text } from '../../../components/ui';
 import { MarkLegend } from '../../../components/vehicle/MarkLegend';
 import { VehicleDiagram } from '../../../components/vehicle/VehicleDiagram';
 import { getDamageMarkDetails } from '../../../domain/damageMarks';
@@ -13,9 +13,10 @@ interface DamageMapCardProps {
   detail: RentalDetail;
   /** True if the card has a pane and a section title of its own. */
   isPane?: boolean;
+  hasMarkList?: boolean;
 }
 
-export function DamageMapCard({ detail, isPane }: DamageMapCardProps) {
+export function DamageMapCard({ detail, isPane, hasMarkList }: DamageMapCardProps) {
   const styles = useStyles();
   const marks = getDamageMarkDetails(detail.record);
   const origins = [...new Set(marks.map(({ origin }) => origin))];
@@ -40,18 +41,13 @@ export function DamageMapCard({ detail, isPane }: DamageMapCardProps) {
         />
       </View>
       {marks.length > 0 ? (
-        <>
-          <MarkLegend origins={origins} />
-          <Divider />
-          {marks.map((mark) => (
-            <MarkRow key={mark.id} detail={detail} mark={mark} />
-          ))}
-        </>
+        <MarkLegend origins={origins} />
       ) : (
         <Text variant="secondary" color="textSecondary" isCentered>
           Seen a scratch or a dent? Tap where it is.
         </Text>
       )}
+      {hasMarkList && marks.map((mark) => <MarkRow key={mark.id} detail={detail} mark={mark} />)}
       <Button
         label="Mark damage"
         icon="add"

@@ -130,8 +130,8 @@ function StageLinks({ detail, stageKind }: StageCardProps) {
     <Row isSpread isWrapping style={styles.stageLinks}>
       <StageLink
         icon="create-outline"
-        text="Readings and note"
-        label={`${STAGE_LABELS[stageKind]} readings and note`}
+        text="Details"
+        label={`${STAGE_LABELS[stageKind]} details: readings and note`}
         onPress={() => detail.openStageForm(stageKind)}
       />
       {status === 'finished' && (

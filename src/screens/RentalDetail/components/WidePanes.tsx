@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ExportButton, type ExportFlow, ExportOptions } from '../../../components/export';
-import { Pane, useDisplayLayout } from '../../../components/layout';
+import { CompactContext, Pane, useDisplayLayout } from '../../../components/layout';
 import { SectionTitle } from '../../../components/ui';
 import { getNextStep } from '../../../domain/nextStep';
 import { useStyles } from '../styles';
@@ -14,6 +14,9 @@ import { ToolTiles } from './ToolTiles';
 
 /** Below this width, in dp at the default text size, the map and the export share one pane. */
 const MIN_WIDTH_FOR_MAP_PANE = 440;
+
+/** Below this width, each of three panes is narrower than a phone. */
+const MIN_WIDTH_FOR_FULL_PANES = 1000;
 
 interface WidePanesProps {
   header: ReactNode;
@@ -28,40 +31,48 @@ export function WidePanes({ header, detail, exportFlow }: WidePanesProps) {
   const trailingWidth = fold ? width - fold.start - fold.size : width * 0.75;
   const hasMapPane = trailingWidth / fontScale >= MIN_WIDTH_FOR_MAP_PANE;
   const hasStageStep = getNextStep(detail.record).action !== 'export';
-  const map = (
-    <>
-      <SectionTitle title="Damage map" />
-      <DamageMapCard detail={detail} isPane />
-    </>
-  );
+  const isCompact = !fold && hasMapPane && width < MIN_WIDTH_FOR_FULL_PANES;
 
   return (
     <View style={styles.wideScreen}>
       {header}
-      <View style={[styles.wideRow, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <CompactContext value={isCompact}>
         <View
-          style={
-            fold ? { width: fold.start - insets.left, marginRight: fold.size } : styles.sidePane
-          }
+          style={[
+            styles.wideRow,
+            { paddingLeft: insets.left, paddingRight: insets.right },
+            isCompact && styles.compactRow,
+          ]}
         >
-          <Pane footer={hasStageStep && <NextStepButton detail={detail} />}>
-            <SectionTitle title="Inspections" />
-            <StageList detail={detail} />
-            <ToolTiles detail={detail} />
+          <View
+            style={
+              fold ? { width: fold.start - insets.left, marginRight: fold.size } : styles.stagePane
+            }
+          >
+            <Pane footer={hasStageStep && <NextStepButton detail={detail} />}>
+              <SectionTitle title="Inspections" />
+              <StageList detail={detail} />
+              <ToolTiles detail={detail} />
+            </Pane>
+          </View>
+          {hasMapPane && (
+            <Pane style={[styles.pane, !isCompact && styles.mapPane]}>
+              <SectionTitle title="Damage map" />
+              <DamageMapCard detail={detail} isPane hasMarkList={!isCompact} />
+            </Pane>
+          )}
+          <Pane
+            style={styles.pane}
+            footer={
+              <ExportButton flow={exportFlow} variant={hasStageStep ? 'secondary' : 'primary'} />
+            }
+          >
+            {!hasMapPane && <DamageMapCard detail={detail} />}
+            <SectionTitle title="Export" />
+            <ExportOptions flow={exportFlow} />
           </Pane>
         </View>
-        {hasMapPane && <Pane style={styles.mapPane}>{map}</Pane>}
-        <Pane
-          style={styles.sidePane}
-          footer={
-            <ExportButton flow={exportFlow} variant={hasStageStep ? 'secondary' : 'primary'} />
-          }
-        >
-          {!hasMapPane && map}
-          <SectionTitle title="Export" />
-          <ExportOptions flow={exportFlow} />
-        </Pane>
-      </View>
+      </CompactContext>
     </View>
   );
 }

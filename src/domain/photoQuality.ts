@@ -13,7 +13,10 @@ export const QUALITY_SAMPLE_SIDE = 256;
 
 const MIN_MEAN_LUMINANCE = 50;
 const MIN_LAPLACIAN_VARIANCE = 3;
-const MIN_LAPLACIAN_TO_GRADIENT_RATIO = 1;
+const DEFOCUS_SHARPNESS = 1.15;
+const AXIS_SHAKE_SHARPNESS = 0.85;
+/** A diagonal step is longer, so the same edge measures sharper along it. */
+const DIAGONAL_SHAKE_SHARPNESS = 1.15;
 
 /** A readable gauge is a few lit digits on black. */
 const SELF_LIT_SLOT_KEYS: SlotKey[] = ['odometer', 'energy_level'];
@@ -23,10 +26,11 @@ function computeMeanLuminance({ pixels }: LuminanceImage): number {
 }
 
 /**
- * The variances of the first and second derivatives along one direction; both have a mean of about
- * zero. `stride` is the index distance to the next pixel in that direction.
+ * Measures along the direction whose next pixel is `stride` indices away. `sharpness` is the
+ * Laplacian's variance over the gradient's, which removes the effect of contrast and of the amount
+ * of detail. Both derivatives have a mean of about zero.
  */
-function computeDerivativeVariances({ pixels, width, height }: LuminanceImage, stride: number) {
+function measureDirection({ pixels, width, height }: LuminanceImage, stride: number) {
   let gradientSum = 0;
   let laplacianSum = 0;
   let sampleCount = 0;
@@ -41,22 +45,23 @@ function computeDerivativeVariances({ pixels, width, height }: LuminanceImage, s
       sampleCount++;
     }
   }
-  return { gradient: gradientSum / sampleCount, laplacian: laplacianSum / sampleCount };
+  return { laplacianVariance: laplacianSum / sampleCount, sharpness: laplacianSum / gradientSum };
 }
 
-/**
- * Dividing by the gradient's variance makes the measure independent of contrast and of the amount
- * of detail. Camera shake blurs only one direction, so each of the four is judged separately.
- */
 function isBlurred(image: LuminanceImage): boolean {
-  const variances = [1, image.width - 1, image.width, image.width + 1].map((stride) =>
-    computeDerivativeVariances(image, stride),
+  const measure = (stride: number) => measureDirection(image, stride);
+  const axes = [1, image.width].map(measure);
+  const diagonals = [image.width - 1, image.width + 1].map(measure);
+
+  const isFeatureless = [...axes, ...diagonals].every(
+    ({ laplacianVariance }) => laplacianVariance < MIN_LAPLACIAN_VARIANCE,
   );
-  const isFeatureless = variances.every(({ laplacian }) => laplacian < MIN_LAPLACIAN_VARIANCE);
-  const hasSoftDirection = variances.some(
-    ({ laplacian, gradient }) => laplacian < MIN_LAPLACIAN_TO_GRADIENT_RATIO * gradient,
-  );
-  return isFeatureless || hasSoftDirection;
+  const isDefocused = axes.every(({ sharpness }) => sharpness < DEFOCUS_SHARPNESS);
+  // Camera shake blurs only the direction of the movement.
+  const isShaken =
+    axes.some(({ sharpness }) => sharpness < AXIS_SHAKE_SHARPNESS) ||
+    diagonals.some(({ sharpness }) => sharpness < DIAGONAL_SHAKE_SHARPNESS);
+  return isFeatureless || isDefocused || isShaken;
 }
 
 export function findQualityIssue(image: LuminanceImage, slotKey: SlotKey): QualityIssue | null {

@@ -55,6 +55,15 @@ function describeAddedPhotos(record: RentalRecord, photos: Photo[]): string[] {
   return added.length > 0 ? [`- ${formatCount(added.length, 'photo')} added later`] : [];
 }
 
+function describeImportedPhotos(photos: Photo[]): string[] {
+  const importedCount = photos.filter(({ source }) => source === 'imported').length;
+  return importedCount > 0
+    ? [
+        `This includes ${formatCount(importedCount, 'photo')} labelled Imported, taken outside the app.`,
+      ]
+    : [];
+}
+
 function describeZoneMark({ number, isListedOnCheckOutSheet }: DamageMarkDetail): string {
   const listing = isListedOnCheckOutSheet ? ' It is listed on the check-out sheet.' : '';
   return `I marked damage there at pickup (damage ${number} in the PDF).${listing}`;
@@ -70,6 +79,7 @@ export function createClaimMessage(record: RentalRecord, zone: ZoneKey): string 
       'The attached PDF shows my photos of that area, each with its time and SHA-256 fingerprint:',
       ...STAGE_KINDS.flatMap((stageKind) => describeStagePhotos(record, stageKind, photos)),
       ...describeAddedPhotos(record, photos),
+      ...describeImportedPhotos(photos),
     ].join('\n'),
     getPickupMarks(record)
       .filter((mark) => mark.zone === zone)

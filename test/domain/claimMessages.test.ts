@@ -4,7 +4,7 @@ import { setDamageMarkListed } from '../../src/services/photos/setDamageMarkList
 import { updatePhotoNote } from '../../src/services/photos/updatePhotoNote';
 import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
 import { createTestServices } from '../support/createTestServices';
-import { completeStage, createRental, takePhoto } from '../support/factories';
+import { completeStage, createRental, importPhoto, takePhoto } from '../support/factories';
 
 const FIELDS = { plate: 'KX26 TRN', agreementNumber: 'RA-1', company: 'Harbour Cars' };
 
@@ -70,6 +70,13 @@ describe('the claim message', () => {
 
     expect(message).toContain('- 1 photo added later');
     expect(message).not.toContain('pickup');
+  });
+
+  test('says when a photo was imported', async () => {
+    const { services, rentalId, getRecord } = await setUpPickup();
+    await importPhoto(services, { rentalId, stageKind: 'return' });
+
+    expect(createClaimMessage(await getRecord(), 'bonnet')).toContain('1 photo labelled Imported');
   });
 
   test('does not judge whether damage is new', async () => {

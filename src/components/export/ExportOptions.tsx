@@ -28,7 +28,7 @@ export function ExportOptions({ flow }: { flow: ExportFlow }) {
       {backupGaps.length > 0 && (
         <Notice
           tone="info"
-          message={`This package is not a complete backup. It leaves out: ${backupGaps.join(', ')}.`}
+          message={`This package is not a complete backup. It leaves out ${backupGaps.join(' and ')}.`}
         />
       )}
     </>

@@ -38,9 +38,10 @@ photo:
 
   $ for file in originals/*/*; do echo "$file: $(grep -ls "$(openssl dgst -sha256 -r "$file" | cut -c1-64)" timestamps/*.txt || echo NOT LISTED)"; done
 
-"NOT LISTED" is expected only for the photos of a set that step 3 calls not
-finished. A list can also name photos that are not in this package; manifest.json
-gives the reason for each as "omittedReason".`;
+A photo is timestamped only if its list passes step 3. "NOT LISTED" is expected
+only for the photos of a set that step 3 calls not finished. A list can also name
+photos that are not in this package; manifest.json gives the reason for each as
+"omittedReason".`;
 
 const ROOT_CERTIFICATES = `First set ROOTS to a file of root certificates that you trust, such as your
 system's. Do not use one that came from the sender of this package.

@@ -3,7 +3,8 @@ import type { MapImageProvider, MapMarker } from '../../platform/mapImageProvide
 import type { ExportJob, ExportPlan } from './exportJob';
 
 const MAP_TIMEOUT_MS = 8_000;
-const MAP_JPEG_OPTIONS = { maxSide: 1_200, quality: 0.75 };
+/** A 5 MB report of 46 photos has about 300 KB left for the map. */
+const MAP_JPEG_OPTIONS = { maxSide: 1_200, quality: 0.6 };
 
 /** Empty unless the renter included both the location and the map. */
 export function getMapMarkers({ record, options, photos }: ExportPlan): MapMarker[] {

@@ -13,7 +13,7 @@ import { fetchMapJpeg, getMapMarkers } from './fetchMapJpeg';
 import { publishExport } from './publishExport';
 import { settleAll } from './settleAll';
 import { writePackage } from './writePackage';
-import { writePdf } from './writePdf';
+import { prepareImages, writePdf } from './writePdf';
 
 function hasMap(plan: ExportPlan): boolean {
   return getMapMarkers(plan).length > 0;
@@ -36,7 +36,11 @@ async function runJob(job: ExportJob, controller: AbortController): Promise<Expo
   // Copying and hashing run in native code, so they overlap with the PDF, which is JavaScript.
   const mapRequest = hasMap(job) ? fetchMapJpeg(job) : Promise.resolve(null);
   await settleAll(
-    [checkOriginals(job), mapRequest.then((map) => writePdf(job, pdfPath, map))],
+    [
+      checkOriginals(job),
+      prepareImages(job),
+      mapRequest.then((map) => writePdf(job, pdfPath, map)),
+    ],
     controller,
   );
   if (zipPath !== null) {

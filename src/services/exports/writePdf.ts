@@ -3,7 +3,7 @@ import type { Photo } from '../../domain/types';
 import type { ReportInput, ReportIo } from '../../report/types';
 import type { DerivedImageSize } from '../paths';
 import { ensureDerivedImage } from '../photos/derivedImages';
-import type { ExportJob } from './exportJob';
+import { type ExportJob, throwIfAborted } from './exportJob';
 
 /** More large images than this would make a claim PDF too big to email. */
 const MAX_LARGE_CLAIM_PHOTOS = 10;
@@ -11,6 +11,18 @@ const MAX_LARGE_CLAIM_PHOTOS = 10;
 function getImageSize({ kind, photos }: ExportJob, photo: Photo): DerivedImageSize {
   const isShortClaim = kind === 'claimReport' && photos.length <= MAX_LARGE_CLAIM_PHOTOS;
   return isShortClaim || isPaperworkSlot(photo.slotKey) ? 'large' : 'rendition';
+}
+
+/**
+ * The report builds each missing image when it reaches it, one at a time. Working from the other
+ * end meanwhile keeps a second resize running.
+ */
+export async function prepareImages(job: ExportJob): Promise<void> {
+  const photos = job.photos.filter(({ id }) => !job.unreadablePhotoIds.includes(id));
+  for (const photo of photos.reverse()) {
+    throwIfAborted(job.signal);
+    await ensureDerivedImage(job.context, photo, getImageSize(job, photo));
+  }
 }
 
 function createReportIo(job: ExportJob, pdfPath: string): ReportIo {

@@ -67,6 +67,16 @@ test('progress starts with every step at 0 and ends with every step at 1', async
   expect(onProgress).toHaveBeenLastCalledWith(steps.map((step) => ({ step, fraction: 1 })));
 });
 
+test('missing renditions are rebuilt for the PDF', async () => {
+  const { context, rentalId, runExport, getEvidencePath } = await setUpRental();
+  await rm(getEvidencePath(`rentals/${rentalId}/derived`), { recursive: true });
+
+  const result = await runExport({ kind: 'pdfPreview' });
+
+  const pdf = await readFile(getExportPaths(context, result.export).pdfPath, 'latin1');
+  expect(pdf.match(/\/Subtype \/Image/g)).toHaveLength(2);
+});
+
 test('the cache keeps only the newest ZIP of all rentals', async () => {
   const { services, context, runExport, listCacheFiles } = await setUpRental();
   await runExport();

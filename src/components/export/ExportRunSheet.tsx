@@ -97,7 +97,7 @@ function getContent({ record, run }: ExportRunSheetProps): SheetContent | null {
   }
 }
 
-/** One sheet serves every state, because iOS cannot present the share sheet while one closes. */
+/** One sheet serves every state, so that it does not slide in again between them. */
 export function ExportRunSheet(props: ExportRunSheetProps) {
   const content = getContent(props);
   return content && <Sheet {...content} onClose={props.run.close} />;

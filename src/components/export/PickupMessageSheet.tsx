@@ -20,6 +20,9 @@ export function PickupMessageSheet({ record, onClose }: PickupMessageSheetProps)
   const requestClose = message === draft || isShared ? onClose : () => setIsConfirmingDiscard(true);
   const title = `Damage at pickup: ${record.rental.vehicleLabel}`;
 
+  if (isConfirmingDiscard) {
+    return <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />;
+  }
   return (
     <Sheet
       title="Tell the company now"
@@ -39,9 +42,6 @@ export function PickupMessageSheet({ record, onClose }: PickupMessageSheetProps)
       }
     >
       <MessageEditor message={message} hint="Change anything you like." onChange={setMessage} />
-      {isConfirmingDiscard && (
-        <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />
-      )}
     </Sheet>
   );
 }

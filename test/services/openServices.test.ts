@@ -84,6 +84,17 @@ describe('a pending save', () => {
     expect((await fixture.getRecord()).photos).toEqual([retake]);
   });
 
+  test('does not replace a later retake whose clock had been set back', async () => {
+    const fixture = await createRentalFixture();
+    await interruptSave(fixture);
+    fixture.services.clock.setTime('2026-10-11T08:00:00.000Z');
+    const retake = await fixture.takePhoto();
+
+    await fixture.services.relaunch();
+
+    expect((await fixture.getRecord()).photos).toEqual([retake]);
+  });
+
   test('goes into an addendum if the stage was finished meanwhile', async () => {
     const fixture = await createRentalFixture();
     await interruptSave(fixture);

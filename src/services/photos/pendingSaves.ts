@@ -1,10 +1,12 @@
+import type { Transaction } from '../../database/database';
 import {
   deletePendingSaveRow,
   listPendingSaves,
   upsertPendingSave,
 } from '../../database/pendingSaveQueries';
-import type { PendingSave } from '../../database/pendingTypes';
+import type { PendingSave, StoredPath } from '../../database/pendingTypes';
 import { AppError } from '../../domain/errors/AppError';
+import { isMultiPhotoSlot } from '../../domain/slots';
 import type { Photo } from '../../domain/types';
 import type { ServiceContext } from '../context';
 import {
@@ -52,6 +54,32 @@ async function storeOriginal(context: ServiceContext, save: PendingSave): Promis
   return sha256;
 }
 
+/** Deletes the records of `saves`, and returns the paths of every file that they can have left. */
+async function cancelSaves(tx: Transaction, saves: PendingSave[]): Promise<StoredPath[]> {
+  const paths: StoredPath[] = [];
+  for (const save of saves) {
+    const { filePath, partialPath } = getOriginalPaths(save);
+    await deletePendingSaveRow(tx, save.photoId);
+    paths.push(toEvidencePath(filePath), toEvidencePath(partialPath), save.sourcePath);
+  }
+  return paths;
+}
+
+/** The failed saves that `save` retakes. Record order decides, as the clock can be set back. */
+async function listSupersededSaves(tx: Transaction, save: PendingSave): Promise<PendingSave[]> {
+  if (isMultiPhotoSlot(save.target.slotKey)) {
+    return [];
+  }
+  const slotSaves = (await listPendingSaves(tx)).filter(
+    ({ rentalId, stageKind, target }) =>
+      rentalId === save.rentalId &&
+      stageKind === save.stageKind &&
+      target.slotKey === save.target.slotKey,
+  );
+  const saveIndex = slotSaves.findIndex(({ photoId }) => photoId === save.photoId);
+  return slotSaves.filter((_save, index) => index < saveIndex);
+}
+
 /** The steps after the pending record is committed. It can be repeated after any failure. */
 export async function completePendingSave(
   context: ServiceContext,
@@ -60,6 +88,7 @@ export async function completePendingSave(
   const sha256 = await storeOriginal(context, save);
   const { filePath } = getOriginalPaths(save);
   const photo = await commitThenRemoveFiles(context, async (tx, scheduleDeletion) => {
+    scheduleDeletion(await cancelSaves(tx, await listSupersededSaves(tx, save)));
     await deletePendingSaveRow(tx, save.photoId);
     scheduleDeletion([save.sourcePath]);
     return commitPhoto(context, tx, save, { filePath, sha256 });
@@ -83,11 +112,8 @@ export function discardSource(context: ServiceContext, sourcePath: string): Prom
     const saves = (await listPendingSaves(tx)).filter(
       (save) => resolveStoredPath(context, save.sourcePath) === sourcePath,
     );
-    for (const save of saves) {
-      const { filePath, partialPath } = getOriginalPaths(save);
-      await deletePendingSaveRow(tx, save.photoId);
-      scheduleDeletion([toEvidencePath(filePath), toEvidencePath(partialPath)]);
-    }
-    scheduleDeletion([toStoredPath(context, sourcePath)]);
+    scheduleDeletion(
+      saves.length > 0 ? await cancelSaves(tx, saves) : [toStoredPath(context, sourcePath)],
+    );
   });
 }

@@ -9,24 +9,16 @@ import { checkDestination } from './photoRules';
 /** Failures that no later launch can overcome. After any other, the save stays pending. */
 const PERMANENT_ERROR_CODES: ErrorCode[] = ['photoFileMissing', 'damageMarkNotFound'];
 
-/** Whether the renter took the shot again after this save failed. */
-async function hasLaterRetake(context: ServiceContext, save: PendingSave): Promise<boolean> {
-  const { replaceablePhoto } = await context.database.read((tx) => checkDestination(tx, save));
-  return replaceablePhoto !== undefined && replaceablePhoto.savedAt > save.draft.savedAt;
-}
-
 async function recoverPendingSave(context: ServiceContext, save: PendingSave): Promise<void> {
   try {
-    if (!(await hasLaterRetake(context, save))) {
-      await completePendingSave(context, save);
-      return;
-    }
+    await context.database.read((tx) => checkDestination(tx, save));
+    await completePendingSave(context, save);
   } catch (error) {
     if (!PERMANENT_ERROR_CODES.includes(toFailure(error).code)) {
       throw error;
     }
+    await discardSource(context, resolveStoredPath(context, save.sourcePath));
   }
-  await discardSource(context, resolveStoredPath(context, save.sourcePath));
 }
 
 /** Completes the saves that a process death or a failure left pending, oldest first. */

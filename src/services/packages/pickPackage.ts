@@ -16,8 +16,13 @@ export async function pickPackage(context: ServiceContext): Promise<PackageFile 
   }
   // Launch recovery empties this directory, so the copy does not outlive a killed process.
   const zipPath = `${getTemporaryRoot(context)}/${createId()}.zip`;
-  await files.makeDirectory(getTemporaryRoot(context));
-  await files.moveFile(pickedPath, zipPath);
+  try {
+    await files.makeDirectory(getTemporaryRoot(context));
+    await files.moveFile(pickedPath, zipPath);
+  } catch (error) {
+    await files.remove(pickedPath).catch(() => undefined);
+    throw error;
+  }
   return { zipPath };
 }
 

@@ -24,6 +24,15 @@ async function createDraft(context: ServiceContext, pickedPath: string): Promise
   };
 }
 
+async function discardPickedFile(context: ServiceContext, pickedPath: string): Promise<void> {
+  try {
+    await discardSource(context, pickedPath);
+  } catch {
+    // On a full disk the deletion cannot be recorded, but the file can still be removed.
+    await context.platform.files.remove(pickedPath);
+  }
+}
+
 /** Opens the photo picker and stores its file byte for byte. Null if the renter cancels. */
 export async function importPhoto(
   context: ServiceContext,
@@ -47,7 +56,7 @@ export async function importPhoto(
       });
     } catch (error) {
       // The gallery still has the photo, so the picker's copy is not needed for a retry.
-      await discardSource(context, pickedPath).catch(() => undefined);
+      await discardPickedFile(context, pickedPath).catch(() => undefined);
       throw error;
     }
   });

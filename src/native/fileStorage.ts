@@ -1,8 +1,10 @@
 import * as FileSystem from '@dr.pogodin/react-native-fs';
 import { File, FileMode, type FileHandle } from 'expo-file-system';
 
+import { flushPath } from '../../modules/file-flush';
 import type { FileStorage } from '../platform/files';
-import { CACHE_DIRECTORY, EVIDENCE_DIRECTORY } from './directories';
+import { getParentDirectory } from '../services/paths';
+import { CACHE_DIRECTORY, EVIDENCE_DIRECTORY, isDurablePath } from './directories';
 import { toFileUri } from './fileUri';
 import { translateStorageErrors } from './storageErrors';
 
@@ -22,6 +24,38 @@ function withFileHandle<T>(path: string, mode: FileMode, operate: (handle: FileH
   }
 }
 
+// Neither file library flushes, so the next three functions do it for durable paths. A new name
+// is durable only once its parent directory is flushed.
+
+async function makeDirectory(path: string): Promise<void> {
+  if (!isDurablePath(path)) {
+    await FileSystem.mkdir(path);
+  } else if (!(await FileSystem.exists(path))) {
+    await makeDirectory(getParentDirectory(path));
+    await FileSystem.mkdir(path);
+    await flushPath(getParentDirectory(path));
+  }
+}
+
+/** Flushing before the rename means that the destination never names a partly stored file. */
+async function moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+  if (!isDurablePath(destinationPath)) {
+    await FileSystem.moveFile(sourcePath, destinationPath);
+    return;
+  }
+  await flushPath(sourcePath);
+  await FileSystem.moveFile(sourcePath, destinationPath);
+  await flushPath(getParentDirectory(destinationPath));
+}
+
+async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+  new File(toFileUri(path)).write(bytes);
+  if (isDurablePath(path)) {
+    await flushPath(path);
+    await flushPath(getParentDirectory(path));
+  }
+}
+
 async function sumFileSizes(directory: string): Promise<number> {
   let byteLength = 0;
   for (const entry of await FileSystem.readDir(directory)) {
@@ -35,7 +69,7 @@ export const fileStorage: FileStorage = {
   evidenceDirectory: EVIDENCE_DIRECTORY,
   cacheDirectory: CACHE_DIRECTORY,
 
-  makeDirectory: (path) => translateStorageErrors(() => FileSystem.mkdir(path)),
+  makeDirectory: (path) => translateStorageErrors(() => makeDirectory(path)),
 
   async copyFile(sourcePath, destinationPath) {
     await assertPathIsUnused(destinationPath);
@@ -44,7 +78,7 @@ export const fileStorage: FileStorage = {
 
   async moveFile(sourcePath, destinationPath) {
     await assertPathIsUnused(destinationPath);
-    await translateStorageErrors(() => FileSystem.moveFile(sourcePath, destinationPath));
+    await translateStorageErrors(() => moveFile(sourcePath, destinationPath));
   },
 
   async remove(path) {
@@ -75,7 +109,7 @@ export const fileStorage: FileStorage = {
     });
   },
 
-  writeBytes: (path, bytes) => translateStorageErrors(() => new File(toFileUri(path)).write(bytes)),
+  writeBytes: (path, bytes) => translateStorageErrors(() => writeBytes(path, bytes)),
 
   // On iOS, `File.write` with `append` raises an Objective-C exception on a full disk.
   appendBytes: (path, bytes) =>

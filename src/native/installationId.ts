@@ -1,8 +1,9 @@
-import { exists, moveFile, readFile, writeFile } from '@dr.pogodin/react-native-fs';
+import { exists, readFile, writeFile } from '@dr.pogodin/react-native-fs';
 import { nanoid } from 'nanoid';
 import pLimit from 'p-limit';
 
 import { INSTALLATION_DIRECTORY, makeDirectoryExcludedFromBackup } from './directories';
+import { fileStorage } from './fileStorage';
 
 const ID_PATH = `${INSTALLATION_DIRECTORY}/id`;
 const PARTIAL_ID_PATH = `${ID_PATH}.partial`;
@@ -13,7 +14,7 @@ const serialize = pLimit(1);
 async function createIdFile(): Promise<void> {
   await makeDirectoryExcludedFromBackup(INSTALLATION_DIRECTORY);
   await writeFile(PARTIAL_ID_PATH, nanoid());
-  await moveFile(PARTIAL_ID_PATH, ID_PATH);
+  await fileStorage.moveFile(PARTIAL_ID_PATH, ID_PATH);
 }
 
 /** A read error rejects and never replaces the id, since a new id would forfeit the credits. */

@@ -11,6 +11,8 @@ export interface ByteRange {
 /**
  * Paths are absolute, use `/` and have no `file://` scheme. Every write requires its parent
  * directory to exist, and rejects with `AppError('storageFull')` when the disk is full.
+ * In the evidence directory, a result of `makeDirectory`, `moveFile` or `writeBytes` survives a
+ * power cut on a phone; a copy or an append does so only after it is moved.
  */
 export interface FileStorage {
   /** Durable and excluded from cloud backup. Its absolute path can change between launches. */

@@ -1,6 +1,7 @@
 import * as FileSystem from '@dr.pogodin/react-native-fs';
 import { File } from 'expo-file-system';
 
+import { flushPath } from '../../modules/file-flush';
 import { fileStorage } from '../../src/native/fileStorage';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
@@ -10,6 +11,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   exists: jest.fn(),
   getFSInfo: jest.fn(),
   hash: jest.fn(),
+  mkdir: jest.fn(),
   moveFile: jest.fn(),
   readDir: jest.fn(),
   stat: jest.fn(),
@@ -19,6 +21,7 @@ jest.mock('expo-file-system', () => ({
   File: jest.fn(),
   FileMode: { ReadOnly: 'r', Append: 'wa' },
 }));
+jest.mock('../../modules/file-flush');
 
 const BYTES = Uint8Array.of(10, 11, 12, 13, 14);
 
@@ -58,6 +61,57 @@ describe.each(['copyFile', 'moveFile'])('%s', (method) => {
     FileSystem[method].mockRejectedValue(new Error('ENOSPC'));
 
     await expect(fileStorage[method]('/a', '/b')).rejects.toMatchObject({ code: 'storageFull' });
+  });
+});
+
+describe('flushing', () => {
+  const EVIDENCE = '/documents/evidence';
+  let operations;
+
+  beforeEach(() => {
+    operations = [];
+    flushPath.mockImplementation(async (path) => operations.push(`flush ${path}`));
+    FileSystem.mkdir.mockImplementation(async (path) => operations.push(`mkdir ${path}`));
+    FileSystem.moveFile.mockImplementation(async () => operations.push('rename'));
+    FileSystem.exists.mockImplementation(async (path) => path === EVIDENCE);
+  });
+
+  test('a move into evidence flushes the file, renames it and flushes its directory', async () => {
+    await fileStorage.moveFile('/cache/a.jpg', `${EVIDENCE}/a.jpg`);
+
+    expect(operations).toEqual(['flush /cache/a.jpg', 'rename', `flush ${EVIDENCE}`]);
+  });
+
+  test('a file that cannot be flushed is not renamed', async () => {
+    flushPath.mockRejectedValue(new Error('fsync failed: EIO'));
+
+    await expect(fileStorage.moveFile('/cache/a.jpg', `${EVIDENCE}/a.jpg`)).rejects.toThrow('EIO');
+    expect(operations).toEqual([]);
+  });
+
+  test('a move within the cache is not flushed', async () => {
+    await fileStorage.moveFile('/cache/a.zip', '/cache/b.zip');
+
+    expect(operations).toEqual(['rename']);
+  });
+
+  test('a write into evidence flushes the file and its directory', async () => {
+    stubFile();
+
+    await fileStorage.writeBytes(`${EVIDENCE}/a.tsr`, BYTES);
+
+    expect(operations).toEqual([`flush ${EVIDENCE}/a.tsr`, `flush ${EVIDENCE}`]);
+  });
+
+  test('each new directory in evidence is flushed into its parent', async () => {
+    await fileStorage.makeDirectory(`${EVIDENCE}/a/b`);
+
+    expect(operations).toEqual([
+      `mkdir ${EVIDENCE}/a`,
+      `flush ${EVIDENCE}`,
+      `mkdir ${EVIDENCE}/a/b`,
+      `flush ${EVIDENCE}/a`,
+    ]);
   });
 });
 

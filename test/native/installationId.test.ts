@@ -1,5 +1,6 @@
 import { exists, mkdir, moveFile, readFile, writeFile } from '@dr.pogodin/react-native-fs';
 
+import { flushPath } from '../../modules/file-flush';
 import { getInstallationId } from '../../src/native/installationId';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
@@ -10,6 +11,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   readFile: jest.fn(),
   writeFile: jest.fn(),
 }));
+jest.mock('../../modules/file-flush');
 
 const ID_PATH = '/documents/installation/id';
 const files = new Map();
@@ -42,6 +44,12 @@ test('keeps the id in a directory that is excluded from backup', async () => {
   expect(mkdir).toHaveBeenCalledWith('/documents/installation', {
     NSURLIsExcludedFromBackupKey: true,
   });
+});
+
+test('flushes a new id', async () => {
+  await getInstallationId();
+
+  expect(flushPath).toHaveBeenCalledWith(`${ID_PATH}.partial`);
 });
 
 test('a read error does not replace the id', async () => {

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
 import plist from '@expo/plist';
@@ -115,6 +115,12 @@ describe('iOS', () => {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [],
     });
+  });
+
+  test('registers the icon font, so that icons are in the first frame', () => {
+    const fontDirectory = 'node_modules/@react-native-vector-icons/ionicons/fonts';
+
+    expect(infoPlist.UIAppFonts).toEqual(readdirSync(fontDirectory));
   });
 
   test('adopts the scene lifecycle', () => {

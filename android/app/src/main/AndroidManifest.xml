@@ -38,7 +38,7 @@
     android:theme="@style/AppTheme">
     <activity
       android:name=".MainActivity"
-      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenSize|screenLayout|smallestScreenSize|density|uiMode|assetsPaths"
+      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenSize|screenLayout|smallestScreenSize|density|fontScale|uiMode|assetsPaths"
       android:exported="true"
       android:launchMode="singleTask"
       android:resizeableActivity="true"

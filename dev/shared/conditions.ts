@@ -14,7 +14,8 @@ export interface Conditions {
   camera: 'normal' | 'dark' | 'blurred' | 'absent' | 'failing';
   /** `full` rejects file writes with `storageFull`; `failing` rejects them with an I/O error. */
   storage: 'normal' | 'low' | 'full' | 'failing';
-  database: 'normal' | 'slow' | 'failing';
+  /** `stalled` holds every query until the condition changes. */
+  database: 'normal' | 'slow' | 'stalled' | 'failing';
   authority: 'grant' | 'refuse' | 'silent';
   billing: BillingBehavior;
   map: MapBehavior | 'noToken';

@@ -67,6 +67,9 @@ function injectDatabaseFaults(
       if (conditions.get().database === 'slow') {
         await new Promise((resolve) => setTimeout(resolve, SLOW_STATEMENT_MS));
       }
+      while (conditions.get().database === 'stalled') {
+        await new Promise((resolve) => setTimeout(resolve, SLOW_STATEMENT_MS));
+      }
       if (conditions.get().database === 'failing') {
         throw new Error('Simulated SQLITE_IOERR: the database condition is "failing"');
       }

@@ -19,7 +19,7 @@ export const CONTROL_GROUPS: Record<string, ConditionControl[]> = {
     { name: 'camera', label: 'Camera', options: [['normal', 'Working'], ['dark', 'Dark garage'], ['blurred', 'Blurred'], ['failing', 'Failing'], ['absent', 'Absent']] },
     { name: 'hasLocationFix', label: 'Location signal', options: [[true, 'Good'], [false, 'None']] },
     { name: 'storage', label: 'Storage', options: [['normal', 'Plenty'], ['low', 'Low'], ['full', 'Full'], ['failing', 'Writes fail']] },
-    { name: 'database', label: 'Database', options: [['normal', 'Working'], ['slow', 'Slow'], ['failing', 'Failing']] },
+    { name: 'database', label: 'Database', options: [['normal', 'Working'], ['slow', 'Slow'], ['stalled', 'Stalled'], ['failing', 'Failing']] },
   ],
   Permissions: [
     { name: 'cameraPermission', label: 'Camera access', options: PERMISSION_OPTIONS },
@@ -29,6 +29,6 @@ export const CONTROL_GROUPS: Record<string, ConditionControl[]> = {
   Services: [
     { name: 'authority', label: 'Timestamp authority', options: [['grant', 'Grants'], ['refuse', 'Refuses'], ['silent', 'Silent']] },
     { name: 'map', label: 'Map', options: [['image', 'Loads'], ['error', 'Fails'], ['hang', 'Hangs'], ['noToken', 'No token']] },
-    { name: 'billing', label: 'Purchase', options: [['success', 'Succeeds'], ['cancelled', 'Cancelled'], ['failed', 'Fails'], ['pending', 'Awaits approval'], ['finishFails', 'Is redelivered'], ['unavailable', 'Store unavailable']] },
+    { name: 'billing', label: 'Purchase', options: [['success', 'Succeeds'], ['cancelled', 'Cancelled'], ['failed', 'Fails'], ['pending', 'Awaits approval'], ['finishFails', 'Is redelivered'], ['unavailable', 'Store unavailable'], ['hang', 'Prices never load']] },
   ],
 };

@@ -5,7 +5,7 @@ import type { Billing, StoreProduct, StoreTransaction } from '../../src/platform
 
 /** `finishFails`: a purchase succeeds, but `finishTransaction` rejects, so the store redelivers it. */
 export type BillingBehavior =
-  'success' | 'cancelled' | 'failed' | 'pending' | 'unavailable' | 'finishFails';
+  'success' | 'cancelled' | 'failed' | 'pending' | 'unavailable' | 'hang' | 'finishFails';
 
 /** What the store remembers. It outlives the app's own data. */
 export interface StoreAccount {
@@ -95,7 +95,7 @@ export function createFakeBilling({
   return {
     async getProducts() {
       assertStoreAvailable();
-      return FAKE_PRODUCTS;
+      return getBehavior() === 'hang' ? new Promise(() => {}) : FAKE_PRODUCTS;
     },
     async buy(productId) {
       if (getBehavior() === 'pending') {

@@ -3,6 +3,11 @@
   scrollbar-width: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 [data-scaled-text] {
   font-size: var(--scaled-font-size) !important;
   line-height: var(--scaled-line-height) !important;

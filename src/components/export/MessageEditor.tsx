@@ -12,8 +12,6 @@ interface MessageEditorProps {
 /** Offers Copy because some share targets drop the text that accompanies a file. */
 export function MessageEditor({ message, hint, onChange }: MessageEditorProps) {
   const { clipboard } = usePlatform();
-  // The field grows with its text, so that no part of the message is sent unseen.
-  const [textHeight, setTextHeight] = useState<number>();
   const [copyResult, setCopyResult] = useState<{ message: string; isCopied: boolean }>();
   const currentResult = copyResult?.message === message ? copyResult : undefined;
 
@@ -25,15 +23,7 @@ export function MessageEditor({ message, hint, onChange }: MessageEditorProps) {
 
   return (
     <>
-      <TextField
-        label="Message"
-        hint={hint}
-        multiline
-        onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
-        style={{ minHeight: textHeight }}
-        value={message}
-        onChangeText={onChange}
-      />
+      <TextField label="Message" hint={hint} multiline value={message} onChangeText={onChange} />
       <Button
         label={currentResult?.isCopied ? 'Copied' : 'Copy message'}
         icon={currentResult?.isCopied ? 'checkmark' : 'copy-outline'}

@@ -30,6 +30,9 @@ export function NoteSheet({ initialNote, mutation, onSave, onClose, ...props }: 
   const isTooLong = characterCount > MAX_NOTE_LENGTH;
   const lengthText = `${formatNumber(characterCount)} of ${formatNumber(MAX_NOTE_LENGTH)} characters`;
 
+  if (isConfirmingDiscard) {
+    return <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />;
+  }
   return (
     <Sheet
       title={props.title}
@@ -54,9 +57,6 @@ export function NoteSheet({ initialNote, mutation, onSave, onClose, ...props }: 
       />
       {props.children}
       <ErrorNotice error={mutation.error} />
-      {isConfirmingDiscard && (
-        <DiscardSheet onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />
-      )}
     </Sheet>
   );
 }

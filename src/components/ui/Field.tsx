@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../design-system';
+import { useAnnouncement } from '../useAnnouncement';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -14,6 +15,7 @@ export interface FieldProps {
 
 /** The label above a form control and the hint or error below it. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Stack gap="xs">
       <Text variant="secondaryStrong">{label}</Text>

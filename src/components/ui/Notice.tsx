@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { radii, sizes, spacing, type Tone, tones, useTheme } from '../../design-system';
 import { getUserMessage, type QueryError } from '../../redux/errors';
+import { useAnnouncement } from '../useAnnouncement';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -30,6 +31,7 @@ export interface NoticeProps {
 export function Notice({ tone, message, icon = TONE_ICONS[tone], action }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, fill } = tones[tone];
+  useAnnouncement(tone === 'error' || tone === 'success' ? message : null);
   return (
     <Row isWrapping style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <Row gap="md" style={styles.message}>

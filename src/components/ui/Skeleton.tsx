@@ -17,7 +17,12 @@ export function SkeletonCards({ cardCount = 3 }: { cardCount?: number }) {
   }, [opacity]);
 
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={[styles.list, { opacity }]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[styles.list, { opacity }]}
+    >
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index}>
           <Row gap="md">

@@ -1,5 +1,6 @@
 import { Card, Divider, IconDisc, ListRow, Stack, Text } from '../../../components/ui';
 import { usePlatform } from '../../../components/PlatformContext';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { formatCount, formatInstant, joinLabels } from '../../../domain/format';
 import type { PackageSummary } from '../../../services/packages/types';
 import { styles } from '../styles';
@@ -37,6 +38,7 @@ function describeVerdict({ status, check }: ResultState) {
 export function Verdict({ state }: { state: ResultState }) {
   const { icon, tone, title, message } = describeVerdict(state);
   const { summary } = state.check;
+  useAnnouncement(`${title}. ${message}`);
   return (
     <Card>
       <Stack role="alert" gap="md" style={styles.verdict}>

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { MAX_HEADER_FONT_SCALE } from '../../../components/layout';
 import { Button, IconButton, Row, Stack, Text } from '../../../components/ui';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { joinLabels } from '../../../domain/format';
 import { describePhotoOrigin, describePhotoSubject } from '../../../domain/labels';
 import type { Photo, RentalRecord } from '../../../domain/types';
@@ -16,15 +18,30 @@ interface ViewerTitleBarProps {
 export function ViewerTitleBar({ record, photo, position, onDelete }: ViewerTitleBarProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const title = describePhotoSubject(record, photo);
+  const subtitle = joinLabels(describePhotoOrigin(record, photo), position);
+  useAnnouncement(`${title}. ${subtitle}`);
   return (
     <Row style={styles.titleBar}>
       <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
-      <Stack isFlexible aria-live="polite">
-        <Text role="heading" variant="cardTitle" numberOfLines={1} isCentered>
-          {describePhotoSubject(record, photo)}
+      <Stack isFlexible>
+        <Text
+          role="heading"
+          variant="cardTitle"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          isCentered
+        >
+          {title}
         </Text>
-        <Text variant="secondary" color="textSecondary" numberOfLines={1} isCentered>
-          {joinLabels(describePhotoOrigin(record, photo), position)}
+        <Text
+          variant="secondary"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          isCentered
+        >
+          {subtitle}
         </Text>
       </Stack>
       <IconButton icon="trash-outline" label="Delete photo" onPress={onDelete} />

@@ -11,6 +11,13 @@ export function getUprightSize(photo: Pick<Photo, 'width' | 'height' | 'orientat
   return orientation >= 5 ? { width: height, height: width } : { width, height };
 }
 
+/** Android throws when it draws a bitmap of over 100 MiB, and a pixel takes 4 bytes. */
+const MAX_DRAWABLE_PIXEL_COUNT = 25_000_000;
+
+export function isTooLargeToDraw({ width, height }: Size): boolean {
+  return width * height > MAX_DRAWABLE_PIXEL_COUNT;
+}
+
 /** The largest size with the aspect ratio of `content` that fits inside `bounds`. */
 export function fitSize(content: Size, bounds: Size): Size {
   const scale = Math.min(bounds.width / content.width, bounds.height / content.height);

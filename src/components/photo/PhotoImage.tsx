@@ -35,11 +35,13 @@ export function PhotoImage({ photo, size, label, placeholderText, style }: Photo
     <View style={[styles.frame, isThumbnail && styles.filled, style]}>
       {uri && !isUnavailable ? (
         <Image
+          accessible={isZoomable}
           accessibilityLabel={label}
           source={{ uri }}
           recyclingKey={photo.id}
           // The files are already on disk; a disk cache would keep copies of deleted photos.
-          cachePolicy="memory"
+          // A decoded original takes about 48 MB, so it is not kept in memory either.
+          cachePolicy={size === 'original' ? 'none' : 'memory'}
           contentFit={isThumbnail ? 'cover' : 'contain'}
           allowDownscaling={!isZoomable}
           onError={() => setFailedUri(uri)}

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
-import { completeStage } from '../../support/factories';
+import { completeStage, createJpegFile, importPhoto } from '../../support/factories';
 import { openRental } from '../../support/openRental';
 
 async function openViewer() {
@@ -60,6 +61,31 @@ test('closing an edited note asks first', async () => {
   await app.pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('keeping an edited note returns to its text', async () => {
+  const { app } = await openViewer();
+  await app.pressButton('Add a note');
+  await app.user.paste(await screen.findByLabelText('Note'), 'Chip');
+  await app.pressButton('Close');
+
+  await app.pressButton('Keep editing');
+
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Chip');
+});
+
+test('shows a downscaled copy of a photo that is too large for Android to draw', async () => {
+  const path = await createJpegFile({ width: 6000, height: 4500 });
+  const { app } = await openRental((services, rentalId) =>
+    importPhoto(services, { rentalId, path }),
+  );
+  await app.pressButton('View 1 pickup photo');
+
+  await app.pressButton('Front · Imported');
+
+  await waitFor(() =>
+    expect(screen.UNSAFE_getAllByType(Image).at(-1).props.source.uri).toMatch(/-large\.jpg/),
+  );
 });
 
 test('deleting a photo shows the next one', async () => {

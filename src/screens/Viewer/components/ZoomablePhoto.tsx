@@ -1,7 +1,7 @@
 import { FullPhoto } from '../../../components/photo/FullPhoto';
 import { useZoom, ZoomLayer, ZoomSurface } from '../../../components/photo/ZoomSurface';
 import { describePhotoSubject } from '../../../domain/labels';
-import { getUprightSize } from '../../../domain/photoGeometry';
+import { getUprightSize, isTooLargeToDraw } from '../../../domain/photoGeometry';
 import type { Photo, RentalRecord } from '../../../domain/types';
 
 interface ZoomablePhotoProps {
@@ -12,10 +12,11 @@ interface ZoomablePhotoProps {
 
 export function ZoomablePhoto({ record, photo, onSwipe }: ZoomablePhotoProps) {
   const zoom = useZoom();
+  const size = isTooLargeToDraw(photo) ? 'large' : 'original';
   return (
     <ZoomSurface zoom={zoom} photoSize={getUprightSize(photo)} onSwipe={onSwipe}>
       <ZoomLayer zoom={zoom}>
-        <FullPhoto photo={photo} size="original" label={describePhotoSubject(record, photo)} />
+        <FullPhoto photo={photo} size={size} label={describePhotoSubject(record, photo)} />
       </ZoomLayer>
     </ZoomSurface>
   );

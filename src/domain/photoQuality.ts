@@ -14,7 +14,7 @@ export const QUALITY_SAMPLE_SIDE = 256;
 const MIN_MEAN_LUMINANCE = 50;
 const MIN_LAPLACIAN_VARIANCE = 3;
 const DEFOCUS_SHARPNESS = 1.15;
-const AXIS_SHAKE_SHARPNESS = 0.85;
+const AXIS_SHAKE_SHARPNESS = 0.8;
 /** A diagonal step is longer, so the same edge measures sharper along it. */
 const DIAGONAL_SHAKE_SHARPNESS = 1.15;
 

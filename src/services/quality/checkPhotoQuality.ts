@@ -5,31 +5,29 @@ import {
 } from '../../domain/photoQuality';
 import type { Photo } from '../../domain/types';
 import type { ServiceContext } from '../context';
-import { withTemporaryDirectory } from '../paths';
-import { ensureDerivedImage } from '../photos/derivedImages';
+import { resolveEvidencePath, withTemporaryDirectory } from '../paths';
 import { decodeLuminance } from './decodeLuminance';
 
-/** High enough that compression artefacts do not pass for detail. */
-const SAMPLE_JPEG_QUALITY = 0.9;
+/** The quality is high enough that compression artefacts do not pass for detail. */
+const SAMPLE_OPTIONS = { maxSide: QUALITY_SAMPLE_SIDE, quality: 0.9 };
 
-/** Null if the photo looks fine or cannot be decoded. */
+/** Null if the photo looks fine or has no original. */
 export async function checkPhotoQuality(
   context: ServiceContext,
-  photo: Pick<Photo, 'filePath' | 'slotKey'>,
+  { filePath, slotKey }: Pick<Photo, 'filePath' | 'slotKey'>,
 ): Promise<QualityIssue | null> {
-  const { files, imageResizer } = context.platform;
-  // The thumbnail is built after every save anyway, so the original is not decoded again.
-  const thumbnailPath = await ensureDerivedImage(context, photo, 'thumbnail');
-  if (thumbnailPath === null) {
+  if (filePath === null) {
     return null;
   }
+  const { files, imageResizer } = context.platform;
+  // Starting from the thumbnail would resample twice, which softens a sharp photo.
+  const originalPath = resolveEvidencePath(context, filePath);
   const sampleJpeg = await withTemporaryDirectory(context, async (directory) => {
     const samplePath = `${directory}/sample.jpg`;
-    await imageResizer.resizeToJpeg(thumbnailPath, samplePath, {
-      maxSide: QUALITY_SAMPLE_SIDE,
-      quality: SAMPLE_JPEG_QUALITY,
-    });
+    await context.resizeQueue(() =>
+      imageResizer.resizeToJpeg(originalPath, samplePath, SAMPLE_OPTIONS),
+    );
     return files.readBytes(samplePath);
   });
-  return findQualityIssue(await decodeLuminance(sampleJpeg), photo.slotKey);
+  return findQualityIssue(await decodeLuminance(sampleJpeg), slotKey);
 }

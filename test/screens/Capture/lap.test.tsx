@@ -181,3 +181,14 @@ test('an addendum takes the chosen shot and asks for no other', async () => {
 
   expect(await findHeading('Finish added photos?')).toBeOnTheScreen();
 });
+
+test('the Finish sheet does not open under the second tap of a double tap', async () => {
+  const app = await openCapture(await createRentalAtLastShot());
+  await waitForShutter();
+  jest.spyOn(app.clock, 'sleep').mockReturnValue(new Promise(() => {}));
+
+  await app.pressButton('Skip');
+  await screen.findByLabelText('Finish');
+
+  await expect(screen.findByText('Finish pickup?', {}, { timeout: 300 })).rejects.toThrow();
+});

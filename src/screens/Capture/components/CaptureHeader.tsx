@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Row, Stack } from '../../../components/ui';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { sizes, spacing } from '../../../design-system';
 import {
   describeShot,
@@ -9,7 +10,6 @@ import {
   describeShotInstruction,
 } from '../../../domain/captureLabels';
 import { isAddendumScope } from '../../../domain/captureShots';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Capture } from '../useCaptureScreen';
 import { CameraText } from './CameraText';
 import { LapProgress } from './LapProgress';

@@ -6,8 +6,8 @@ import {
   Row,
   Touchable,
 } from '../../../components/ui';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { createThemedStyles, radii, sizes, spacing } from '../../../design-system';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { CameraText } from './CameraText';
 
 export interface CaptureNoticeProps {

@@ -1,15 +1,14 @@
 import { getClaimPhotos } from './claimPhotos';
 import { type DamageMarkDetail, getDamageMarkDetails } from './damageMarks';
-import { formatCount, formatInstant, formatUtcOffset } from './format';
-import { findTimestamp, getMainPhotoSet, getPhotoSet, isAddendum } from './rentalRecord';
+import { formatCount, formatInstant, formatInstantWithOffset } from './format';
 import {
-  type Instant,
-  type Photo,
-  type Rental,
-  type RentalRecord,
-  STAGE_KINDS,
-  type StageKind,
-} from './types';
+  findTimestamp,
+  getMainPhotoSet,
+  getPhotoSet,
+  hasOriginal,
+  isAddendum,
+} from './rentalRecord';
+import { type Photo, type Rental, type RentalRecord, STAGE_KINDS, type StageKind } from './types';
 import { type ZoneKey, ZONES } from './zones';
 
 // These drafts state only what was recorded and when. They never say who caused damage, or when.
@@ -17,10 +16,6 @@ import { type ZoneKey, ZONES } from './zones';
 function describeVehicle({ vehicleLabel, plate, agreementNumber }: Rental): string {
   const details = [plate, agreementNumber && `agreement ${agreementNumber}`].filter(Boolean);
   return details.length > 0 ? `${vehicleLabel} (${details.join(', ')})` : vehicleLabel;
-}
-
-function describeTime(instant: Instant, utcOffsetMinutes: number): string {
-  return `${formatInstant(instant, utcOffsetMinutes, 'dateTime')} (${formatUtcOffset(utcOffsetMinutes)})`;
 }
 
 function composeLetter({ company, renterName }: Rental, paragraphs: string[]): string {
@@ -35,19 +30,26 @@ function getPickupMarks(record: RentalRecord): DamageMarkDetail[] {
   return getDamageMarkDetails(record).filter(({ origin }) => origin === 'pickup');
 }
 
+/** The photos' own dates. A stage can stay open for days, and an import can be older than it. */
+function describeDates(photos: Photo[]): string {
+  const dates = [...photos]
+    .sort((first, second) => Date.parse(first.capturedAt) - Date.parse(second.capturedAt))
+    .map(({ capturedAt, utcOffsetMinutes }) => formatInstant(capturedAt, utcOffsetMinutes, 'date'));
+  return [...new Set(dates)].join(' and ');
+}
+
 function describeStagePhotos(record: RentalRecord, stageKind: StageKind, photos: Photo[]) {
   const photoSet = getMainPhotoSet(record, stageKind);
-  const photoCount = photos.filter(({ photoSetId }) => photoSetId === photoSet.id).length;
-  const { startedAt, utcOffsetMinutes } = record.stages[stageKind];
-  if (photoCount === 0 || startedAt === null || utcOffsetMinutes === null) {
+  const setPhotos = photos.filter(({ photoSetId }) => photoSetId === photoSet.id);
+  if (setPhotos.length === 0) {
     return [];
   }
-  const date = formatInstant(startedAt, utcOffsetMinutes, 'date');
   const genTime = findTimestamp(record, photoSet.id)?.genTime;
   const timestampText = genTime
-    ? `, independently timestamped ${describeTime(genTime, utcOffsetMinutes)}`
+    ? `, independently timestamped ${formatInstantWithOffset(genTime, photoSet.utcOffsetMinutes, 'dateTime')}`
     : '';
-  return [`- ${formatCount(photoCount, 'photo')} from ${stageKind} on ${date}${timestampText}`];
+  const countText = formatCount(setPhotos.length, 'photo');
+  return [`- ${countText} from ${stageKind} on ${describeDates(setPhotos)}${timestampText}`];
 }
 
 function describeAddedPhotos(record: RentalRecord, photos: Photo[]): string[] {
@@ -71,7 +73,7 @@ function describeZoneMark({ number, isListedOnCheckOutSheet }: DamageMarkDetail)
 
 /** The draft that goes with the claim PDF for `zone`. */
 export function createClaimMessage(record: RentalRecord, zone: ZoneKey): string {
-  const photos = getClaimPhotos(record, zone).filter(({ filePath }) => filePath !== null);
+  const photos = getClaimPhotos(record, zone).filter(hasOriginal);
   const zoneLabel = ZONES[zone].label.toLowerCase();
   return composeLetter(record.rental, [
     `I am writing about your claim for the ${zoneLabel} of ${describeVehicle(record.rental)}.`,
@@ -91,7 +93,7 @@ export function createClaimMessage(record: RentalRecord, zone: ZoneKey): string 
 }
 
 function describePickupMark(mark: DamageMarkDetail): string {
-  const note = mark.photos.pickup.find((photo) => photo.filePath !== null && photo.note)?.note;
+  const note = mark.photos.pickup.find((photo) => hasOriginal(photo) && photo.note)?.note;
   const listing = mark.isListedOnCheckOutSheet ? ' (listed on the check-out sheet)' : '';
   return `${mark.number}. ${ZONES[mark.zone].label}${listing}${note ? `: ${note}` : ''}`;
 }
@@ -101,7 +103,7 @@ export function createPickupMessage(record: RentalRecord): string {
   const { startedAt, utcOffsetMinutes } = record.stages.pickup;
   const time =
     startedAt !== null && utcOffsetMinutes !== null
-      ? ` on ${describeTime(startedAt, utcOffsetMinutes)}`
+      ? ` on ${formatInstantWithOffset(startedAt, utcOffsetMinutes, 'dateTime')}`
       : '';
   return composeLetter(record.rental, [
     `When I picked up ${describeVehicle(record.rental)}${time}, I photographed this damage:`,

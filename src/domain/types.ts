@@ -109,7 +109,7 @@ export interface PhotoSet {
   /** 0 for the stage's main set, then 1, 2, … for its addenda. */
   addendumNumber: number;
   createdAt: Instant;
-  /** The device's offset at `createdAt`. */
+  /** The device's offset at the set's first photo or, until then, at `createdAt`. */
   utcOffsetMinutes: number;
   finishedAt: Instant | null;
   manifestHash: string | null;

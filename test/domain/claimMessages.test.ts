@@ -45,6 +45,15 @@ describe('the claim message', () => {
     expect(message).toMatch(/- 1 photo from return on (?!.*timestamped)/);
   });
 
+  test('dates the photos by their own time, not by the start of their stage', async () => {
+    const { services, rentalId, getRecord } = await setUpPickup();
+    await takePhoto(services, { rentalId, stageKind: 'return', slotKey: 'odometer' });
+    services.clock.setTime('2026-10-19T08:00:00.000Z');
+    await takePhoto(services, { rentalId, stageKind: 'return' });
+
+    expect(createClaimMessage(await getRecord(), 'bonnet')).toMatch(/from return on .*19/);
+  });
+
   test('does not count a deleted photo', async () => {
     const { context, rentalId, damagePhoto, getRecord } = await setUpPickup();
     await deletePhoto(context, { rentalId, photoId: damagePhoto.id });

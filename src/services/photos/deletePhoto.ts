@@ -6,7 +6,7 @@ import {
   updatePhotoRow,
 } from '../../database/photoQueries';
 import { readRentalRecord } from '../../database/rentalRecordQueries';
-import { deletePhotoSetRow } from '../../database/stageQueries';
+import { deletePhotoSetRow, updatePhotoSetRow, updateStageRow } from '../../database/stageQueries';
 import { deleteTimelineEventRow } from '../../database/timelineQueries';
 import { describePhotoSet } from '../../domain/labels';
 import { NO_LOCATION } from '../../domain/photoLocation';
@@ -75,6 +75,20 @@ async function deleteAddendum(
   return replacedPhotos;
 }
 
+/** Undoes the start of a stage, so that a photo taken by mistake does not date it. */
+async function resetStage(tx: Transaction, record: RentalRecord, mainSet: PhotoSet): Promise<void> {
+  await updateStageRow(tx, mainSet.stageId, {
+    status: 'notStarted',
+    startedAt: null,
+    utcOffsetMinutes: null,
+  });
+  await updatePhotoSetRow(tx, mainSet.id, { skippedSlotKeys: [], lastSlotKey: null });
+  const event = record.events.find(({ type }) => type === `${mainSet.stageKind}Started`);
+  if (event) {
+    await deleteTimelineEventRow(tx, event.id);
+  }
+}
+
 /** Returns every photo whose row it removed. */
 async function deleteFromOpenSet(
   tx: Transaction,
@@ -85,9 +99,14 @@ async function deleteFromOpenSet(
   await detachFromMark(tx, record, photo);
   const photoSet = getPhotoSet(record, photo.photoSetId);
   const isSetEmpty = getSetPhotos(record, photoSet.id).every(({ id }) => id === photo.id);
-  return isAddendum(photoSet) && isSetEmpty
-    ? [photo, ...(await deleteAddendum(tx, record, photoSet))]
-    : [photo];
+  if (isSetEmpty && isAddendum(photoSet)) {
+    return [photo, ...(await deleteAddendum(tx, record, photoSet))];
+  }
+  const canUndo = record.replacedPhotos.some(({ photoSetId }) => photoSetId === photoSet.id);
+  if (isSetEmpty && !canUndo) {
+    await resetStage(tx, record, photoSet);
+  }
+  return [photo];
 }
 
 /** Succeeds if the photo is already deleted. Cached exports hold copies, so they are removed too. */

@@ -1,5 +1,10 @@
 import type { Transaction } from '../../database/database';
-import { getLatestPhotoSet, insertPhotoSet, updateStageRow } from '../../database/stageQueries';
+import {
+  getLatestPhotoSet,
+  insertPhotoSet,
+  updatePhotoSetRow,
+  updateStageRow,
+} from '../../database/stageQueries';
 import { describePhotoSet } from '../../domain/labels';
 import type { PhotoSet, Stage } from '../../domain/types';
 import type { ServiceContext } from '../context';
@@ -14,16 +19,19 @@ export async function openPhotoSet(
   time: DeviceTime,
 ): Promise<PhotoSet> {
   const { rentalId } = stage;
+  const { utcOffsetMinutes } = time;
+  const latestSet = await getLatestPhotoSet(tx, stage.id);
   if (stage.status === 'notStarted') {
     await updateStageRow(tx, stage.id, {
       status: 'inProgress',
       startedAt: time.at,
-      utcOffsetMinutes: time.utcOffsetMinutes,
+      utcOffsetMinutes,
     });
+    // The set was created with the rental, often at home and in another time zone.
+    await updatePhotoSetRow(tx, latestSet.id, { utcOffsetMinutes });
     await recordTimelineEvent(context, tx, { rentalId, type: `${stage.kind}Started`, time });
   }
 
-  const latestSet = await getLatestPhotoSet(tx, stage.id);
   if (latestSet.finishedAt === null) {
     return latestSet;
   }

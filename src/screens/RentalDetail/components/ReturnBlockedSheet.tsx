@@ -1,8 +1,9 @@
 import { Button, Sheet } from '../../../components/ui';
+import { getStagePhotos } from '../../../domain/rentalRecord';
 import type { RentalDetail } from '../useRentalDetailScreen';
 
 export function ReturnBlockedSheet({ detail }: { detail: RentalDetail }) {
-  const hasPickupPhoto = detail.record.stages.pickup.status === 'inProgress';
+  const hasPickupPhoto = getStagePhotos(detail.record, 'pickup').length > 0;
   const openPickupCapture = () => detail.openCapture('pickup');
   return (
     <Sheet

@@ -12,7 +12,7 @@ import {
 } from '../../../components/ui';
 import { formatNumber, joinLabels } from '../../../domain/format';
 import { HANDOVER_LABELS, STAGE_LABELS } from '../../../domain/labels';
-import { getNextStep, isStageBlocked } from '../../../domain/nextStep';
+import { getNextStep } from '../../../domain/nextStep';
 import {
   countGuidedShots,
   findTimestamp,
@@ -22,6 +22,7 @@ import {
   isAddendum,
 } from '../../../domain/rentalRecord';
 import { getSlotGroupLabel, GUIDED_SLOT_KEYS } from '../../../domain/slots';
+import { isStageBlocked } from '../../../domain/stageRules';
 import type { RentalRecord, StageKind } from '../../../domain/types';
 import { useStyles } from '../styles';
 import type { RentalDetail } from '../useRentalDetailScreen';
@@ -126,6 +127,7 @@ function StageLinks({ detail, stageKind }: StageCardProps) {
   const styles = useStyles();
   const { status } = detail.record.stages[stageKind];
   const isFinishNext = getNextStep(detail.record).action === 'finish';
+  const hasPhotos = getStagePhotos(detail.record, stageKind).length > 0;
   return (
     <Row isSpread isWrapping style={styles.stageLinks}>
       <StageLink
@@ -142,7 +144,7 @@ function StageLinks({ detail, stageKind }: StageCardProps) {
           onPress={() => detail.openCapture(stageKind, { kind: 'checklist' })}
         />
       )}
-      {status === 'inProgress' && !isFinishNext && (
+      {status === 'inProgress' && hasPhotos && !isFinishNext && (
         <StageLink
           icon="checkmark-circle-outline"
           text={`Finish ${stageKind}`}

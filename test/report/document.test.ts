@@ -156,3 +156,19 @@ test('rejects with the error of a failed write', async () => {
 
   await expect(writeTestReport(createRecord(), { io })).rejects.toThrow('Disk full');
 });
+
+test('the timeline leaves out the purchase', async () => {
+  const record = createRecord();
+  const at = '2027-01-10T16:10:00.000Z';
+  record.events.push({ type: 'unlocked', at, utcOffsetMinutes: 60, detail: '1 credit used' });
+
+  expect((await renderReport(record)).text).not.toContain('Unlocked');
+});
+
+test('a right-to-left label does not reorder the plate in the footer', async () => {
+  const record = createRecord({ vehicleLabel: 'רכב', plate: '12 345 67' });
+
+  const { pageTexts } = await renderReport(record);
+
+  expect(pageTexts.at(-1)).toContain('12 345 67');
+});

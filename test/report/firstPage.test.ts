@@ -102,6 +102,36 @@ test('counts the marks that it has no room to list', async () => {
   expect(await readFirstPage(record)).toMatch(/and \d+ more, from page \d+/);
 });
 
+describe('a mark whose pickup photo was deleted', () => {
+  let firstPage;
+  beforeAll(async () => {
+    const record = createRecord();
+    const deletion = {
+      filePath: null,
+      omittedReason: 'deleted',
+      deletedAt: '2027-02-01T10:00:00.000Z',
+    };
+    const { mark } = addDamage(record, 'pickup', 'bonnet', deletion);
+    addPhoto(record, 'return', 'damage', { damageMarkId: mark.id, note: 'Written at return' });
+    firstPage = await readFirstPage(record);
+  });
+
+  test('does not pass off its return photo as the pickup one', () => {
+    expect(firstPage).not.toContain('Written at return');
+  });
+
+  test('says so beside the mark', () => {
+    expect(firstPage).toMatch(/Marked at pickup · page \d+ Deleted by the renter/);
+  });
+});
+
+test('the thumbnail of an imported damage photo is labelled', async () => {
+  const record = createRecord();
+  addDamage(record, 'pickup', 'bonnet', { source: 'imported', timeSource: 'exif' });
+
+  expect(await readFirstPage(record)).toContain('Bonnet Imported');
+});
+
 describe('a rental with the longest possible details', () => {
   let report;
   beforeAll(async () => {

@@ -1,9 +1,16 @@
+import { remove as removeAccents } from 'remove-accents';
+
 import type { CalendarDate, Rental } from '../../domain/types';
 
 /** Keeps ASCII letters and digits only, which every file system, mail client and portal accepts. */
 function toAsciiWords(text: string): string[] {
-  const withoutAccents = text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
-  return withoutAccents.match(/[A-Za-z0-9]+/g) ?? [];
+  const decomposed = text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
+  // Letters such as "ø" and "ß" have no decomposition.
+  return (
+    removeAccents(decomposed)
+      .replaceAll('ß', 'ss')
+      .match(/[A-Za-z0-9]+/g) ?? []
+  );
 }
 
 // Normalisation can expand one character to several, and file systems allow 255 bytes.

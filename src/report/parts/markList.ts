@@ -1,15 +1,17 @@
 import type { DamageMarkDetail } from '../../domain/damageMarks';
 import { joinLabels } from '../../domain/format';
 import { fitSize, getUprightSize, type Size } from '../../domain/photoGeometry';
+import { isDeleted } from '../../domain/rentalRecord';
 import type { Photo } from '../../domain/types';
 import { ZONES } from '../../domain/zones';
 import { getMarkAnchor, type ReportContext } from '../context';
 import { createRule, joinBoxes, placeBoxes, stackBoxes } from '../layout/boxes';
 import { createPageReference, createText, createTruncatedText } from '../layout/textBoxes';
 import type { Box } from '../layout/types';
-import { isPictured } from '../reportModel';
+import { hasPicture } from '../reportModel';
 import { LISTED_LABEL } from '../reportText';
 import { COLORS, TEXT_STYLES } from '../theme';
+import { createTag } from './headings';
 import { createMarkBadge } from './markBadge';
 import { drawPicture } from './picture';
 
@@ -27,12 +29,13 @@ const THUMBNAIL_ROW_GAP = 5;
 const COMPACT_ROW_HEIGHT = 16;
 const PAGE_REFERENCE_WIDTH = 32;
 
-function listPhotos({ photos }: DamageMarkDetail): Photo[] {
-  return [...photos.pickup, ...photos.return, ...photos.addendum];
+/** A later photo or note beside "Marked at pickup" would pass for one made at pickup. */
+function listOriginPhotos({ photos, origin, photoSetId }: DamageMarkDetail): Photo[] {
+  return photos[origin].filter((photo) => photo.photoSetId === photoSetId);
 }
 
 function findThumbnailPhoto({ model }: ReportContext, mark: DamageMarkDetail): Photo | undefined {
-  return listPhotos(mark).find((photo) => isPictured(model, photo));
+  return listOriginPhotos(mark).find((photo) => hasPicture(model, photo));
 }
 
 function createMarkName({ fonts }: ReportContext, mark: DamageMarkDetail): Box {
@@ -74,10 +77,13 @@ function createThumbnailRow(
 ) {
   const { fonts } = context;
   const gap = 10;
-  const note = listPhotos(mark).find((photo) => photo.note)?.note;
+  const note = listOriginPhotos(mark).find((photo) => photo.note)?.note;
+  const isImported = findThumbnailPhoto(context, mark)?.source === 'imported';
+  const isDeletedByRenter = listOriginPhotos(mark).every(isDeleted);
   const details = stackBoxes([
-    createMarkName(context, mark),
+    joinBoxes([createMarkName(context, mark), isImported && createTag(fonts, 'Imported')], 5),
     createMarkReference(context, mark, (pageLabel) => joinLabels(mark.originLabel, pageLabel)),
+    isDeletedByRenter && createText(fonts, 'Deleted by the renter', TEXT_STYLES.caption),
     mark.isListedOnCheckOutSheet && createText(fonts, LISTED_LABEL, TEXT_STYLES.tag),
     note ? createTruncatedText(fonts, note, TEXT_STYLES.body, width - size.width - gap) : null,
   ]);

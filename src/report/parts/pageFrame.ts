@@ -4,6 +4,7 @@ import { createPanel, createRule } from '../layout/boxes';
 import { createText, createTruncatedText } from '../layout/textBoxes';
 import type { Canvas } from '../layout/types';
 import { WATERMARK } from '../reportText';
+import { isolateDirection } from '../text/bidi';
 import { COLORS, COLUMN_GAP, CONTENT_WIDTH, PAGE, TEXT_STYLES } from '../theme';
 
 const FOOTER_RULE_OFFSET = 2.5;
@@ -27,9 +28,10 @@ export function drawFooter(
   const { vehicleLabel, plate, agreementNumber } = model.record.rental;
   const style = TEXT_STYLES.caption;
   const position = createText(fonts, `Page ${pageNumber} of ${pageCount}`, style);
+  const labels = [vehicleLabel, plate, agreementNumber && `Agreement ${agreementNumber}`];
   const identity = createTruncatedText(
     fonts,
-    joinLabels(vehicleLabel, plate, agreementNumber && `Agreement ${agreementNumber}`),
+    joinLabels(...labels.map((label) => label && isolateDirection(label))),
     style,
     CONTENT_WIDTH - position.width - COLUMN_GAP,
   );

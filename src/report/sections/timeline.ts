@@ -14,7 +14,9 @@ const KEPT_ROW_COUNT = 10;
 
 export function createTimelineSection({ model, fonts }: ReportContext): Section {
   const continuationHeader = createContinuationHeader(fonts, TITLE);
-  const blocks = model.record.events.map(({ at, utcOffsetMinutes, type, detail }, index) => ({
+  // "Unlocked" is a purchase, but a reader would take it to mean that a locked set was reopened.
+  const events = model.record.events.filter(({ type }) => type !== 'unlocked');
+  const blocks = events.map(({ at, utcOffsetMinutes, type, detail }, index) => ({
     ...createTableRow(
       COLUMN_XS,
       [
@@ -24,7 +26,7 @@ export function createTimelineSection({ model, fonts }: ReportContext): Section 
       ],
       ROW_PADDING,
     ),
-    isKeptWithNext: index + 1 < Math.min(model.record.events.length, KEPT_ROW_COUNT),
+    isKeptWithNext: index + 1 < Math.min(events.length, KEPT_ROW_COUNT),
     continuationHeader,
   }));
   return { title: TITLE, introduction: 'As the app logged it, by the phone’s clock.', blocks };

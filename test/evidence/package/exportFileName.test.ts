@@ -13,6 +13,10 @@ test('accents are dropped from their letters', () => {
   expect(getName('Citroën Škoda')).toBe('Scuffproof-Citroen-Skoda-2026-10-12-evidence');
 });
 
+test('letters without a decomposition are transliterated', () => {
+  expect(getName('Rød Weiß')).toBe('Scuffproof-Rod-Weiss-2026-10-12-evidence');
+});
+
 test('a label without Latin letters is left out', () => {
   expect(getName('白色轿车 🚗')).toBe('Scuffproof-2026-10-12-evidence');
 });

@@ -6,10 +6,6 @@ export type NextStep =
   | { action: 'start' | 'continue' | 'finish' | 'finishAddendum'; stageKind: StageKind }
   | { action: 'export' };
 
-export function isStageBlocked({ stages }: RentalRecord, stageKind: StageKind): boolean {
-  return stageKind === 'return' && stages.pickup.status !== 'finished';
-}
-
 function findStageStep(record: RentalRecord, stageKind: StageKind): NextStep | undefined {
   const photoSet = findOpenPhotoSet(record, stageKind);
   if (!photoSet) {
@@ -27,7 +23,10 @@ function findStageStep(record: RentalRecord, stageKind: StageKind): NextStep | u
 
 /** The one thing that the renter should do next. */
 export function getNextStep(record: RentalRecord): NextStep {
-  const stageSteps = STAGE_KINDS.map((stageKind) => findStageStep(record, stageKind));
+  // A return in progress, with the car about to be handed over, comes before a pickup addendum.
+  const stageKinds =
+    record.stages.return.status === 'inProgress' ? (['return'] as const) : STAGE_KINDS;
+  const stageSteps = stageKinds.map((stageKind) => findStageStep(record, stageKind));
   return stageSteps.find((step) => step !== undefined) ?? { action: 'export' };
 }
 

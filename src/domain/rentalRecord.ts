@@ -1,5 +1,5 @@
 import { isGuidedSlot, type SlotKey } from './slots';
-import type { Photo, PhotoSet, RentalRecord, StageKind, Timestamp } from './types';
+import type { DamageMark, Photo, PhotoSet, RentalRecord, StageKind, Timestamp } from './types';
 
 export function getPhotoSet(record: RentalRecord, photoSetId: string): PhotoSet {
   const photoSet = record.photoSets.find(({ id }) => id === photoSetId);
@@ -42,6 +42,11 @@ export function isDeleted(photo: Photo): boolean {
   return photo.deletedAt !== null;
 }
 
+/** False for a deleted photo, and for one that a restored package omitted. */
+export function hasOriginal(photo: Photo): boolean {
+  return photo.filePath !== null;
+}
+
 /** Every photo with a line in the set's manifest, including deleted ones. */
 export function getSetPhotos(record: RentalRecord, photoSetId: string): Photo[] {
   return record.photos.filter((photo) => photo.photoSetId === photoSetId);
@@ -69,10 +74,13 @@ export function countGuidedShots(record: RentalRecord, stageKind: StageKind): nu
   ).length;
 }
 
-export function findTimestamp(record: RentalRecord, photoSetId: string): Timestamp | undefined {
-  return record.timestamps.find((timestamp) => timestamp.photoSetId === photoSetId);
+export function findDamageMark(
+  record: RentalRecord,
+  damageMarkId: string | null,
+): DamageMark | undefined {
+  return record.damageMarks.find(({ id }) => id === damageMarkId);
 }
 
-export function hasFullExport(record: RentalRecord): boolean {
-  return record.exports.some(({ kind }) => kind === 'fullPackage');
+export function findTimestamp(record: RentalRecord, photoSetId: string): Timestamp | undefined {
+  return record.timestamps.find((timestamp) => timestamp.photoSetId === photoSetId);
 }

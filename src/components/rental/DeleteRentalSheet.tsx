@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { describeOnlyCopy } from '../../domain/backup';
 import { formatCount, formatInstant } from '../../domain/format';
 import { isDeleted } from '../../domain/rentalRecord';
 import type { RentalRecord } from '../../domain/types';
@@ -11,12 +12,23 @@ interface DeleteRentalSheetProps {
   onClose(): void;
 }
 
+function describePackageHistory({ exports, rental }: RentalRecord): string {
+  const fullExport = exports.find(({ kind }) => kind === 'fullPackage');
+  if (fullExport) {
+    const date = formatInstant(fullExport.at, fullExport.utcOffsetMinutes, 'date');
+    return `You exported a full package on ${date}. Check that you saved it somewhere else.`;
+  }
+  return rental.restoredAt
+    ? 'This rental was restored from a package. Check that you still have that file.'
+    : 'You have never exported a full package.';
+}
+
 export function DeleteRentalSheet({ record, onClose }: DeleteRentalSheetProps) {
   const navigation = useNavigation();
   const [deleteRental, mutation] = useDeleteRentalMutation();
   const { rental } = record;
   const photoCount = record.photos.filter((photo) => !isDeleted(photo)).length;
-  const fullExport = record.exports.find(({ kind }) => kind === 'fullPackage');
+  const onlyCopyWarning = describeOnlyCopy(record);
 
   const confirmDeletion = async () => {
     const { error } = await deleteRental({ rentalId: rental.id });
@@ -36,17 +48,8 @@ export function DeleteRentalSheet({ record, onClose }: DeleteRentalSheetProps) {
       onConfirm={confirmDeletion}
       onClose={onClose}
     >
-      {fullExport ? (
-        <Notice
-          tone="info"
-          message={`You exported a full package on ${formatInstant(fullExport.at, fullExport.utcOffsetMinutes, 'date')}. Check that you saved it somewhere else.`}
-        />
-      ) : (
-        <Notice
-          tone="warning"
-          message="You have never exported a full package, so this phone holds the only copy."
-        />
-      )}
+      <Notice tone="info" message={describePackageHistory(record)} />
+      {onlyCopyWarning && <Notice tone="warning" message={onlyCopyWarning} />}
       {rental.unlockedBy === 'pack' && (
         <Notice tone="neutral" message="The credit that unlocked it is not refunded." />
       )}

@@ -1,14 +1,14 @@
 /** What the renter reads for each way in which a timestamp response can be unacceptable. */
 const PROBLEM_TEXT = {
-  refused: 'The authority refused the request',
-  malformed: 'The authority’s reply is not a readable timestamp',
+  refused: 'The timestamp service refused the request',
+  malformed: 'The timestamp service’s reply is not a readable timestamp',
   wrongImprint: 'The timestamp is for a different fingerprint',
   wrongNonce: 'The timestamp answers a different request',
   missingCertificate: 'The timestamp does not include its signer’s certificate',
   unsupportedAlgorithm: 'The timestamp is signed in a way that this app can’t check',
   badSignature: 'The timestamp’s signature is not valid',
-  httpError: 'The authority answered with an error',
-  tooLarge: 'The authority’s reply is too large to be a timestamp',
+  httpError: 'The timestamp service answered with an error',
+  tooLarge: 'The timestamp service’s reply is too large to be a timestamp',
 };
 
 export type TimestampProblem = keyof typeof PROBLEM_TEXT;

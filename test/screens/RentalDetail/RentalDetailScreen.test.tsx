@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { exportPackage } from '../../support/exportPackage';
 import { completeStage, takePhoto } from '../../support/factories';
 import { openRental } from '../../support/openRental';
 
@@ -45,6 +46,26 @@ test('an unfinished addendum is the next step', async () => {
   });
 
   expect(await screen.findByRole('button', { name: 'Finish added photos' })).toBeOnTheScreen();
+});
+
+test('a return in progress comes before an unfinished pickup addendum', async () => {
+  await openRental(async (services, rentalId) => {
+    await completeStages('pickup')(services, rentalId);
+    await takePhoto(services, { rentalId, zone: 'roof' });
+    await takePhoto(services, { rentalId, stageKind: 'return' });
+  });
+
+  expect(await screen.findByRole('button', { name: 'Continue return photos' })).toBeOnTheScreen();
+});
+
+test('photos taken since the last full export are called the only copy', async () => {
+  await openRental(async (services, rentalId) => {
+    await completeStages('pickup')(services, rentalId);
+    await exportPackage(services.context, rentalId);
+    await completeStages('return')(services, rentalId);
+  });
+
+  expect(await screen.findByText(/holds the only copy of 1 photo added since/)).toBeOnTheScreen();
 });
 
 test('a finished rental that was never exported says that the phone holds the only copy', async () => {

@@ -1,14 +1,15 @@
 import { Notice } from '../../../components/ui';
+import { describeOnlyCopy } from '../../../domain/backup';
 import { formatInstant } from '../../../domain/format';
-import { hasFullExport } from '../../../domain/rentalRecord';
 import { STAGE_KINDS } from '../../../domain/types';
 import type { RentalDetail } from '../useRentalDetailScreen';
 import { StageCard } from './StageCard';
 
-export function StageList({ detail }: { detail: RentalDetail }) {
+/** Says whether the photos exist anywhere but on this phone. */
+export function BackupNotice({ detail }: { detail: RentalDetail }) {
   const { record } = detail;
   const restoration = record.events.findLast(({ type }) => type === 'restored');
-  const isOnlyCopy = record.stages.return.status === 'finished' && !hasFullExport(record);
+  const onlyCopyWarning = record.stages.return.status === 'finished' && describeOnlyCopy(record);
   return (
     <>
       {restoration && (
@@ -18,14 +19,22 @@ export function StageList({ detail }: { detail: RentalDetail }) {
           message={`Restored from a package on ${formatInstant(restoration.at, restoration.utcOffsetMinutes, 'date')}.`}
         />
       )}
-      {isOnlyCopy && !restoration && (
+      {onlyCopyWarning && (
         <Notice
           tone="warning"
           icon="phone-portrait"
-          message="This phone holds the only copy of these photos."
+          message={onlyCopyWarning}
           action={{ label: 'Export a backup', onPress: () => detail.openScreen('Export') }}
         />
       )}
+    </>
+  );
+}
+
+export function StageList({ detail }: { detail: RentalDetail }) {
+  return (
+    <>
+      <BackupNotice detail={detail} />
       {STAGE_KINDS.map((stageKind) => (
         <StageCard key={stageKind} detail={detail} stageKind={stageKind} />
       ))}

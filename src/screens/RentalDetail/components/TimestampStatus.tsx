@@ -10,6 +10,13 @@ const BADGES: Record<TimestampStatus, BadgeProps> = {
   skipped: { icon: 'lock-closed', label: 'Finished', tone: 'success' },
 };
 
+/** A stored message can end in a diagnostic in brackets, which only manifest.json shows. */
+function describeFailure({ error }: Timestamp): string {
+  const reason =
+    error?.replace(/ \([^]*\)\.$/, '.') ?? 'The timestamp service refused the request.';
+  return `${reason} You can still export these photos.`;
+}
+
 export function TimestampBadge({ timestamp }: { timestamp: Timestamp | undefined }) {
   return <Badge {...BADGES[timestamp?.status ?? 'skipped']} />;
 }
@@ -41,17 +48,13 @@ export function TimestampNotice({
         <Notice
           tone="warning"
           icon="cloud-upload"
-          message="Waiting to be timestamped. This happens by itself once you’re online."
+          message="Waiting for the timestamp service. Scuffproof tries again each time it opens or gets back online."
           action={createAction('Retry')}
         />
       );
     case 'failed':
       return (
-        <Notice
-          tone="error"
-          message={timestamp.error ?? 'The timestamp service refused the request.'}
-          action={createAction('Retry')}
-        />
+        <Notice tone="error" message={describeFailure(timestamp)} action={createAction('Retry')} />
       );
     default:
       return (

@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 import { Button, Divider, ErrorNotice, Sheet, ToggleRow } from '../../../components/ui';
 import { getDamageMarkDetails } from '../../../domain/damageMarks';
 import { getDamageStageKind } from '../../../domain/nextStep';
+import { getPhotoSet } from '../../../domain/rentalRecord';
 import { type ZoneKey, ZONES } from '../../../domain/zones';
 import { useSetDamageMarkListedMutation } from '../../../redux/endpoints/photos';
 import type { RentalDetail } from '../useRentalDetailScreen';
@@ -35,7 +36,7 @@ export function ZoneSheet({ detail, zone }: { detail: RentalDetail; zone: ZoneKe
         <Fragment key={mark.id}>
           <Divider />
           <MarkRow detail={detail} mark={mark} />
-          {mark.origin === 'pickup' && (
+          {getPhotoSet(record, mark.photoSetId).stageKind === 'pickup' && (
             <ToggleRow
               title="Listed on the check-out sheet"
               subtitle={`The company recorded damage ${mark.number} too`}

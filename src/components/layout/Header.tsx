@@ -7,17 +7,21 @@ import { GradientFill } from '../ui/GradientFill';
 import { IconButton } from '../ui/IconButton';
 import { Row, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { useDisplayLayout } from './useDisplayLayout';
+import { type DisplayLayout, useDisplayLayout } from './useDisplayLayout';
+
+/** Headers do not scroll, so their text grows less than the content's, as in system bars. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
 
 /** The navy gradient behind the status bar and a screen's heading. */
 export function HeaderSurface(props: { hasRoundedFoot?: boolean; children: ReactNode }) {
   const surfaceStyles = useSurfaceStyles();
-  const { insets } = useDisplayLayout();
+  const { insets, isShort } = useDisplayLayout();
   return (
     <View
       style={[
         surfaceStyles.surface,
         props.hasRoundedFoot && surfaceStyles.roundedFoot,
+        isShort && surfaceStyles.short,
         {
           paddingTop: insets.top + spacing.sm,
           paddingLeft: insets.left + spacing.lg,
@@ -31,6 +35,11 @@ export function HeaderSurface(props: { hasRoundedFoot?: boolean; children: React
   );
 }
 
+/** The width that keeps a header's title on the leading side of a vertical hinge. */
+export function getLeadingWidth({ fold, insets }: DisplayLayout): number | undefined {
+  return fold?.posture === 'book' ? fold.start - insets.left - 2 * spacing.lg : undefined;
+}
+
 interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -40,19 +49,29 @@ interface HeaderProps {
 
 export function Header({ title, subtitle, action }: HeaderProps) {
   const navigation = useNavigation();
-  const { fold, insets } = useDisplayLayout();
-  const maxWidth = fold?.posture === 'book' ? fold.start - insets.left - 2 * spacing.lg : undefined;
+  const maxWidth = getLeadingWidth(useDisplayLayout());
   return (
     <HeaderSurface>
       <Row gap="md" isSpread>
         <Row gap="md" style={[styles.leading, { maxWidth }]}>
           <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
           <Stack isFlexible>
-            <Text role="heading" variant="heading" color="onDark" numberOfLines={1}>
+            <Text
+              role="heading"
+              variant="heading"
+              color="onDark"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="secondary" color="onDarkSecondary" numberOfLines={1}>
+              <Text
+                variant="secondary"
+                color="onDarkSecondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
                 {subtitle}
               </Text>
             ) : null}
@@ -70,6 +89,7 @@ const styles = StyleSheet.create({
 
 const useSurfaceStyles = createThemedStyles((colors) => ({
   surface: { paddingBottom: spacing.md, overflow: 'hidden', backgroundColor: colors.navy },
+  short: { paddingBottom: spacing.sm },
   roundedFoot: {
     paddingBottom: spacing.lg,
     borderBottomLeftRadius: radii.header,

@@ -1,9 +1,10 @@
 import { type ReactNode, useContext } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { createThemedStyles, sizes, spacing } from '../../design-system';
+import { sizes, spacing } from '../../design-system';
 import { CompactContext } from './CompactContext';
+import { PaneFooter } from './PaneFooter';
 import { useDisplayLayout } from './useDisplayLayout';
 import { useMeasuredSize } from './useMeasuredSize';
 
@@ -26,8 +27,7 @@ export function Pane({
   isAtBottom = true,
   style,
 }: PaneProps) {
-  const styles = useStyles();
-  const { insets, hasTwoPanes } = useDisplayLayout();
+  const { insets } = useDisplayLayout();
   const footerLayout = useMeasuredSize();
   const columnStyle = [styles.column, useContext(CompactContext) && styles.compactColumn];
   const bottomInset = isAtBottom ? insets.bottom : 0;
@@ -47,24 +47,19 @@ export function Pane({
         <View style={styles.pane}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
-            onLayout={footerLayout.onLayout}
-            style={[
-              styles.footer,
-              !hasTwoPanes && styles.footerBar,
-              { paddingBottom: bottomInset + spacing.md },
-            ]}
-          >
-            <View style={[columnStyle, styles.footerContent]}>{footer}</View>
-          </View>
-        </KeyboardStickyView>
+        <PaneFooter
+          bottomInset={bottomInset}
+          columnStyle={columnStyle}
+          onLayout={footerLayout.onLayout}
+        >
+          {footer}
+        </PaneFooter>
       ) : null}
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   pane: { flex: 1 },
   column: {
     width: '100%',
@@ -74,7 +69,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   compactColumn: { paddingHorizontal: spacing.sm },
   scrollContent: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.lg },
-  footer: { paddingTop: spacing.md, backgroundColor: colors.background },
-  footerBar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
-  footerContent: { gap: spacing.sm },
-}));
+});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, spacing } from '../../design-system';
-import { FramedCarIllustration } from '../vehicle/FramedCarIllustration';
+import { FramedCarIllustration, SMALL_ILLUSTRATION_WIDTH } from '../vehicle/FramedCarIllustration';
 import { Pane } from './Pane';
 import { useDisplayLayout } from './useDisplayLayout';
 
@@ -13,7 +13,7 @@ interface ScreenProps {
   secondary?: ReactNode;
   /** The primary action, pinned at the bottom of the last pane. */
   footer?: ReactNode;
-  /** False if `children` fill their pane or scroll themselves; they then get no padding. */
+  /** False if `children` and `secondary` fill their panes or scroll themselves, without padding. */
   isScrollable?: boolean;
 }
 
@@ -26,10 +26,10 @@ export function Screen({ header, children, secondary, footer, isScrollable }: Sc
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
 
   const secondPane = isSplit && (
-    <Pane footer={footer}>
+    <Pane footer={footer} isScrollable={isScrollable}>
       {secondary || (
         <View style={styles.illustration}>
-          <FramedCarIllustration />
+          <FramedCarIllustration maxWidth={isTabletop ? SMALL_ILLUSTRATION_WIDTH : undefined} />
         </View>
       )}
     </Pane>

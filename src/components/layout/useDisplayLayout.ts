@@ -5,6 +5,7 @@ import type { DisplayGeometry } from '../../platform/views';
 
 const MIN_WIDE_SIDE = 600;
 const MIN_TWO_PANE_WIDTH = 640;
+const MIN_TALL_HEIGHT = 480;
 const LARGE_FONT_SCALE = 1.3;
 
 export interface DisplayLayout extends DisplayGeometry {
@@ -15,6 +16,10 @@ export interface DisplayLayout extends DisplayGeometry {
   isWide: boolean;
   /** Wide, folded, or a phone in landscape. */
   hasTwoPanes: boolean;
+  /** Wide, with panes of the full height, which have room for pictures beside the essentials. */
+  hasTallPanes: boolean;
+  /** A phone in landscape, where bars give their padding to the content. */
+  isShort: boolean;
   /** Rows that hold several labels should stack. */
   isTextLarge: boolean;
 }
@@ -36,6 +41,8 @@ export function useDisplayLayout(): DisplayLayout {
     isLandscape: width > height,
     isWide,
     hasTwoPanes: isWide || width >= MIN_TWO_PANE_WIDTH,
+    hasTallPanes: isWide && geometry.fold?.posture !== 'tabletop',
+    isShort: height < MIN_TALL_HEIGHT,
     isTextLarge: geometry.fontScale >= LARGE_FONT_SCALE,
   };
 }

@@ -15,9 +15,11 @@ interface RentalLoaderProps {
 /** Gives a screen its rental, and stands in for the screen until that has loaded. */
 export function RentalLoader({ rentalId, title, children }: RentalLoaderProps) {
   const query = useGetRentalRecordQuery(rentalId);
+  // A failed reload keeps the screen, which may hold text that is not saved yet.
+  const error = query.currentData ? undefined : query.error;
   return (
     <QueryState
-      query={{ ...query, data: query.currentData }}
+      query={{ ...query, data: query.currentData, error }}
       renderFrame={(content) => <Screen header={<Header title={title} />}>{content}</Screen>}
     >
       {children}

@@ -1,5 +1,6 @@
 import { createThemedStyles } from '../../design-system';
 import { joinLabels } from '../../domain/format';
+import { useDisplayLayout } from '../layout/useDisplayLayout';
 import { TouchableCard } from './Card';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -15,6 +16,8 @@ interface ChoiceCardProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'ico
 
 export function ChoiceCard({ value, isSelected, onPress, ...row }: ChoiceCardProps) {
   const styles = useStyles();
+  const { isTextLarge } = useDisplayLayout();
+  const valueText = value ? <Text variant="cardTitle">{value}</Text> : null;
   return (
     <TouchableCard
       role="radio"
@@ -27,7 +30,7 @@ export function ChoiceCard({ value, isSelected, onPress, ...row }: ChoiceCardPro
         {...row}
         trailing={
           <Row>
-            {value ? <Text variant="cardTitle">{value}</Text> : null}
+            {!isTextLarge && valueText}
             <Icon
               name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
               size="large"
@@ -36,6 +39,7 @@ export function ChoiceCard({ value, isSelected, onPress, ...row }: ChoiceCardPro
           </Row>
         }
       />
+      {isTextLarge && valueText}
     </TouchableCard>
   );
 }

@@ -1,19 +1,22 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../design-system';
-import { type DisplayLayout, useDisplayLayout } from '../layout/useDisplayLayout';
+import { useDisplayLayout } from '../layout/useDisplayLayout';
 import { IconButton } from './IconButton';
+import { SheetHost } from './SheetHost';
+import { getSheetLayout } from './sheetLayout';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
 const SLIDE_DURATION_MS = 200;
 const SLIDE_DISTANCE = 48;
-const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'] as const;
-/** Below this height, in dp at the default text size, pinned buttons would leave no room to read. */
-const MIN_HEIGHT_FOR_PINNED_FOOTER = 440;
+const SIDE_FOOTER_WIDTH = 260;
+
+/** The title does not scroll, so it grows less than the content. */
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 export interface SheetProps {
   title: string;
@@ -25,42 +28,14 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** The margins that keep a sheet clear of system bars and on one side of a hinge. */
-function getSheetMargins({ insets, fold, hasTwoPanes }: DisplayLayout) {
-  const foldEnd = fold ? fold.start + fold.size : 0;
-  const gap = hasTwoPanes ? spacing.md : 0;
-  return {
-    marginTop: (fold?.posture === 'tabletop' ? foldEnd : insets.top) + spacing.md,
-    marginLeft: (fold?.posture === 'book' ? foldEnd : insets.left) + gap,
-    marginRight: insets.right + gap,
-    marginBottom: hasTwoPanes ? insets.bottom + gap : 0,
-  };
-}
-
 /**
  * A bottom sheet, or a centred dialog where the display has two panes. It is open while mounted.
- * To show a sheet above another, render it among the other's children.
+ * Render it after the screen's `Screen`, as its sibling, and render one sheet at a time.
  */
 export function Sheet(props: SheetProps) {
   const styles = useStyles();
-  const [isPresented, setIsPresented] = useState(false);
-
-  // iOS cannot present a modal in the frame that dismisses the previous one.
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() => setIsPresented(true));
-    return () => cancelAnimationFrame(frameId);
-  }, []);
-
   return (
-    <Modal
-      aria-label={props.title}
-      visible={isPresented}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={[...ORIENTATIONS]}
-      onRequestClose={props.onClose}
-    >
+    <SheetHost label={props.title} onRequestClose={props.onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable
           aria-hidden
@@ -70,7 +45,7 @@ export function Sheet(props: SheetProps) {
         />
         <SheetPanel {...props} />
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetHost>
   );
 }
 
@@ -78,39 +53,57 @@ function SheetPanel({ title, message, onClose, footer, children }: SheetProps) {
   const styles = useStyles();
   const layout = useDisplayLayout();
   const isDialog = layout.hasTwoPanes;
-  const isFooterPinned = layout.height / layout.fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  const { margins, footerPosition } = getSheetLayout(layout);
+  const isBroad = footerPosition === 'side';
 
   const offset = useSharedValue(SLIDE_DISTANCE);
   useEffect(() => offset.set(withTiming(0, { duration: SLIDE_DURATION_MS })), [offset]);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   return (
-    <View style={[styles.area, isDialog && styles.dialogArea, getSheetMargins(layout)]}>
+    <View style={[styles.area, isDialog && styles.dialogArea, margins]}>
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[
           styles.panel,
           isDialog ? styles.dialog : { paddingBottom: Math.max(layout.insets.bottom, spacing.lg) },
+          isBroad && styles.broadDialog,
           slideStyle,
         ]}
       >
         <Row style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.title}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={styles.fill}
+          >
             {title}
           </Text>
           <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
         </Row>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-        >
-          {message ? <Text color="textSecondary">{message}</Text> : null}
-          {children}
-          {footer && !isFooterPinned && <Stack gap="sm">{footer}</Stack>}
-        </ScrollView>
-        {footer && isFooterPinned && <View style={styles.footer}>{footer}</View>}
+        <View style={[styles.body, isBroad && styles.broadBody]}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={isBroad ? styles.fill : styles.scroll}
+            contentContainerStyle={styles.content}
+          >
+            {message ? <Text color="textSecondary">{message}</Text> : null}
+            {children}
+            {footer && footerPosition === 'inline' && <Stack gap="sm">{footer}</Stack>}
+          </ScrollView>
+          {footer && footerPosition === 'bottom' && <View style={styles.footer}>{footer}</View>}
+          {footer && isBroad && (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.sideFooter}
+              contentContainerStyle={styles.sideFooterContent}
+            >
+              {footer}
+            </ScrollView>
+          )}
+        </View>
       </Animated.View>
     </View>
   );
@@ -128,9 +121,25 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   dialog: { maxWidth: sizes.maxDialogWidth, borderRadius: radii.sheet, paddingBottom: spacing.lg },
-  header: { paddingTop: spacing.md, paddingLeft: spacing.xl, paddingRight: spacing.sm },
-  title: { flex: 1 },
+  broadDialog: { maxWidth: sizes.maxDialogWidth + SIDE_FOOTER_WIDTH },
+  header: {
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+  },
+  fill: { flex: 1 },
+  body: { flexShrink: 1 },
+  broadBody: { flexDirection: 'row' },
   scroll: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+  sideFooter: { flexGrow: 0, width: SIDE_FOOTER_WIDTH },
+  sideFooterContent: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingRight: spacing.xl,
+    paddingBottom: spacing.xs,
+  },
 }));

@@ -21,15 +21,18 @@ const PART_FILLS: Partial<Record<PartRole, string>> = {
   seam: 'none',
 };
 
+/** Fits half a folded display, or a phone in landscape, together with a few lines of text. */
+export const SMALL_ILLUSTRATION_WIDTH = 200;
+
 /** A car in a camera's viewfinder. */
-export function FramedCarIllustration() {
+export function FramedCarIllustration({ maxWidth = 300 }: { maxWidth?: number }) {
   const { colors } = useTheme();
   const paintId = useId();
   const getFill = (role: PartRole) =>
     role === 'paint' ? `url(#${paintId})` : (PART_FILLS[role] ?? illustrationColors.trim);
 
   return (
-    <View aria-hidden style={styles.illustration}>
+    <View aria-hidden style={[styles.illustration, { maxWidth }]}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
         <Defs>
           <LinearGradient
@@ -79,5 +82,5 @@ export function FramedCarIllustration() {
 }
 
 const styles = StyleSheet.create({
-  illustration: { width: '100%', maxWidth: 300, aspectRatio: 1420 / 880, alignSelf: 'center' },
+  illustration: { width: '100%', aspectRatio: 1420 / 880, alignSelf: 'center' },
 });

@@ -90,6 +90,7 @@ export function VehicleDiagram(props: VehicleDiagramProps) {
           listTouchTargets(markPositions).map((target) => (
             <Pressable
               key={target.label}
+              testID="diagram-zone"
               role="button"
               aria-label={target.label}
               onPress={() => onZonePress(target.zone)}

@@ -2,7 +2,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Header, Screen, useDisplayLayout } from '../../components/layout';
 import { RentalLoader } from '../../components/rental/RentalLoader';
-import { IconButton, MessageView, Sheet } from '../../components/ui';
+import { IconButton, MessageView, Row, Sheet } from '../../components/ui';
 import { joinLabels } from '../../domain/format';
 import type { RentalRecord } from '../../domain/types';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,7 +23,7 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>) {
 function CompareView({ record }: { record: RentalRecord }) {
   const styles = useStyles();
   const state = useCompareScreen(record);
-  const { isWide, fold } = useDisplayLayout();
+  const { isWide, isShort, isTextLarge, fold } = useDisplayLayout();
   const { comparison, comparisons, index } = state;
 
   if (!comparison) {
@@ -39,12 +39,21 @@ function CompareView({ record }: { record: RentalRecord }) {
   }
 
   const overview = <PairOverview state={state} />;
-  const overviewButton = (
-    <IconButton
-      icon="grid-outline"
-      label="All pairs"
-      onPress={() => state.setIsOverviewOpen(true)}
-    />
+  const overviewScroll = (
+    <ScrollView contentContainerStyle={styles.overviewContent}>{overview}</ScrollView>
+  );
+  const controls = <CompareControls state={state} />;
+  // In landscape, a phone gives the footer's height to the photos.
+  const hasFooter = isWide || !isShort || isTextLarge;
+  const headerActions = (
+    <Row>
+      {!hasFooter && <View style={styles.headerControls}>{controls}</View>}
+      <IconButton
+        icon="grid-outline"
+        label="All pairs"
+        onPress={() => state.setIsOverviewOpen(true)}
+      />
+    </Row>
   );
 
   return (
@@ -54,12 +63,12 @@ function CompareView({ record }: { record: RentalRecord }) {
           <Header
             title="Compare"
             subtitle={joinLabels(comparison.label, `${index + 1} of ${comparisons.length}`)}
-            action={!isWide && overviewButton}
+            action={!isWide && headerActions}
           />
         }
         isScrollable={false}
-        secondary={fold && overview}
-        footer={<CompareControls state={state} />}
+        secondary={fold && overviewScroll}
+        footer={hasFooter && controls}
       >
         <ComparisonView
           key={comparison.id}
@@ -68,11 +77,7 @@ function CompareView({ record }: { record: RentalRecord }) {
           mode={state.mode}
           onSwipe={state.moveBy}
         />
-        {isWide && !fold && (
-          <View style={styles.overviewPane}>
-            <ScrollView contentContainerStyle={styles.overviewContent}>{overview}</ScrollView>
-          </View>
-        )}
+        {isWide && !fold && <View style={styles.overviewPane}>{overviewScroll}</View>}
       </Screen>
       {state.isOverviewOpen && (
         <Sheet title="All pairs" onClose={() => state.setIsOverviewOpen(false)}>

@@ -1,6 +1,7 @@
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../design-system';
 
 const OVERVIEW_THUMBNAIL_HEIGHT = 52;
+const HEADER_CONTROLS_WIDTH = 280;
 
 export const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
@@ -38,6 +39,7 @@ export const useStyles = createThemedStyles((colors) => ({
     boxShadow: shadows.raised,
   },
 
+  headerControls: { width: HEADER_CONTROLS_WIDTH },
   overviewPane: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border },
   overviewContent: { padding: spacing.md },
   overview: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -1,14 +1,14 @@
-import { Screen } from '../../components/layout';
+import { Screen, useDisplayLayout } from '../../components/layout';
 import { Button, QueryState } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { FirstRentalPrompt, HowItWorksCard } from './components/EmptyHome';
 import { HomeHeader } from './components/HomeHeader';
-import { RentalList } from './components/RentalList';
-import { SearchBar } from './components/SearchBar';
+import { PrimaryList, ReturnedList } from './components/HomeLists';
 import { useHomeScreen } from './useHomeScreen';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
-  const { query, listItems, isSearchShown, searchText, setSearchText } = useHomeScreen();
+  const home = useHomeScreen();
+  const { hasTwoPanes } = useDisplayLayout();
   const header = <HomeHeader />;
   const footer = (
     <Button label="New rental" icon="add" onPress={() => navigation.navigate('RentalForm', {})} />
@@ -16,7 +16,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
 
   return (
     <QueryState
-      query={query}
+      query={home.query}
       renderFrame={(content) => (
         <Screen header={header} footer={footer}>
           {content}
@@ -29,12 +29,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
             <FirstRentalPrompt />
           </Screen>
         ) : (
-          <Screen header={header} footer={footer} isScrollable={false}>
-            {isSearchShown && <SearchBar text={searchText} onChange={setSearchText} />}
-            <RentalList
-              items={listItems}
-              onOpen={(rentalId) => navigation.navigate('RentalDetail', { rentalId })}
-            />
+          <Screen
+            header={header}
+            footer={footer}
+            isScrollable={false}
+            secondary={hasTwoPanes && <ReturnedList home={home} />}
+          >
+            <PrimaryList home={home} />
           </Screen>
         )
       }

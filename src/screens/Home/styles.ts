@@ -1,7 +1,7 @@
 import { createThemedStyles, radii, sizes, spacing, textVariants } from '../../design-system';
 
 const COVER_SIZE = 76;
-const MAX_ILLUSTRATION_WIDTH = 320;
+const LARGE_COVER_WIDTH = 184;
 const LIST_CELL_PADDING = spacing.md / 2;
 
 export const useStyles = createThemedStyles((colors) => ({
@@ -18,8 +18,9 @@ export const useStyles = createThemedStyles((colors) => ({
   purchaseLabels: { rowGap: 0 },
 
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  illustration: { width: '100%', maxWidth: MAX_ILLUSTRATION_WIDTH, marginBottom: spacing.md },
+  illustration: { width: '100%', marginBottom: spacing.md },
   steps: { flexGrow: 1, justifyContent: 'center' },
+  roomyCard: { gap: spacing.xxl, paddingVertical: spacing.xxl },
 
   searchBar: {
     marginHorizontal: spacing.lg,
@@ -40,11 +41,12 @@ export const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
   },
 
+  emptyList: { flexGrow: 1 },
   listContent: { padding: spacing.lg - LIST_CELL_PADDING },
   listCell: { flexGrow: 1, padding: LIST_CELL_PADDING },
   rentalCard: { flexGrow: 1, justifyContent: 'space-between' },
   cover: { width: COVER_SIZE, height: COVER_SIZE, borderRadius: radii.thumbnail },
+  largeCover: { width: LARGE_COVER_WIDTH, height: (LARGE_COVER_WIDTH * 3) / 4 },
   emptyCover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.softFill },
-  stageMeters: { alignItems: 'flex-end' },
   stageLabels: { rowGap: 0 },
 }));

@@ -16,18 +16,18 @@ function createSection(title: string, summaries: RentalSummary[]): HomeListItem[
   return summaries.length > 0 ? [title, ...summaries] : [];
 }
 
-function createListItems(summaries: RentalSummary[], searchText: string): HomeListItem[] {
+function createSections(summaries: RentalSummary[], searchText: string) {
   const matches = searchText
     ? summaries.filter(({ rental }) => matchesSearch(rental, searchText))
     : summaries;
   const isReturned = ({ stages }: RentalSummary) => stages.return.status === 'finished';
-  return [
-    ...createSection(
+  return {
+    currentItems: createSection(
       'On the road',
       matches.filter((summary) => !isReturned(summary)),
     ),
-    ...createSection('Returned', matches.filter(isReturned)),
-  ];
+    returnedItems: createSection('Returned', matches.filter(isReturned)),
+  };
 }
 
 function useRentalSummaries() {
@@ -44,9 +44,18 @@ export function useHomeScreen() {
   const [searchText, setSearchText] = useState('');
   const isSearchShown = (query.data?.length ?? 0) >= MIN_RENTALS_FOR_SEARCH;
   const activeSearchText = useDeferredValue(isSearchShown ? searchText.trim() : '');
-  const listItems = useMemo(
-    () => createListItems(query.data ?? [], activeSearchText),
+  const sections = useMemo(
+    () => createSections(query.data ?? [], activeSearchText),
     [query.data, activeSearchText],
   );
-  return { query, listItems, isSearchShown, searchText, setSearchText };
+  return {
+    query,
+    ...sections,
+    isSearchShown,
+    isSearching: activeSearchText !== '',
+    searchText,
+    setSearchText,
+  };
 }
+
+export type HomeState = ReturnType<typeof useHomeScreen>;

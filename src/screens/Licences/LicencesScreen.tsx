@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 
-import { Header, Screen } from '../../components/layout';
-import { Divider, LinkRow, Sheet, Stack, Text } from '../../components/ui';
+import { Header, Screen, useDisplayLayout } from '../../components/layout';
+import { Card, Divider, LinkRow, SectionTitle, Sheet, Stack, Text } from '../../components/ui';
 import { formatCount } from '../../domain/format';
 import licences from './licences.json';
 import { styles } from './styles';
@@ -11,6 +12,8 @@ type Licence = (typeof licences)[number];
 
 export function LicencesScreen() {
   const [openLicence, setOpenLicence] = useState<Licence | null>(null);
+  const { hasTwoPanes } = useDisplayLayout();
+  const shownLicence = openLicence ?? licences[0];
   return (
     <>
       <Screen
@@ -21,6 +24,21 @@ export function LicencesScreen() {
           />
         }
         isScrollable={false}
+        secondary={
+          hasTwoPanes &&
+          shownLicence && (
+            <ScrollView
+              key={shownLicence.name}
+              tabIndex={0}
+              contentContainerStyle={styles.textPane}
+            >
+              <SectionTitle title={shownLicence.name} />
+              <Card>
+                <LicenceText licence={shownLicence} />
+              </Card>
+            </ScrollView>
+          )
+        }
       >
         <FlashList
           data={licences}
@@ -37,13 +55,15 @@ export function LicencesScreen() {
           )}
         />
       </Screen>
-      {openLicence && (
+      {openLicence && !hasTwoPanes && (
         <Sheet title={openLicence.name} onClose={() => setOpenLicence(null)}>
-          <Text variant="secondary">
-            {openLicence.text || `Used under the ${openLicence.licence} licence.`}
-          </Text>
+          <LicenceText licence={openLicence} />
         </Sheet>
       )}
     </>
   );
+}
+
+function LicenceText({ licence: { text, licence } }: { licence: Licence }) {
+  return <Text variant="secondary">{text || `Used under the ${licence} licence.`}</Text>;
 }

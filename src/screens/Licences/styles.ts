@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../design-system';
 
 export const styles = StyleSheet.create({
+  textPane: { gap: spacing.md, padding: spacing.lg },
   row: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,

@@ -65,19 +65,7 @@ function PurchaseView({ entitlement, rentalId, onDone }: PurchaseViewProps) {
     <>
       <Screen
         header={<Header title={TITLE} subtitle={`You have ${describeEntitlement(entitlement)}`} />}
-        secondary={
-          <>
-            <PackageBenefits />
-            <Button
-              label="Restore lifetime access"
-              variant="plain"
-              icon="refresh"
-              isBusy={state.isRestoring}
-              isDisabled={state.isBuying}
-              onPress={state.restore}
-            />
-          </>
-        }
+        secondary={<PackageBenefits />}
         footer={
           <>
             {notice}
@@ -86,6 +74,14 @@ function PurchaseView({ entitlement, rentalId, onDone }: PurchaseViewProps) {
         }
       >
         <ProductChoices state={state} packCredits={entitlement.packCredits} />
+        <Button
+          label="Restore lifetime access"
+          variant="plain"
+          icon="refresh"
+          isBusy={state.isRestoring}
+          isDisabled={state.isBuying}
+          onPress={state.restore}
+        />
       </Screen>
       {state.isUnlockSheetOpen && (
         <UnlockSheet

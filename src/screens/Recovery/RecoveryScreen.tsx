@@ -1,4 +1,10 @@
-import { HeaderSurface, Screen } from '../../components/layout';
+import {
+  getLeadingWidth,
+  HeaderSurface,
+  MAX_HEADER_FONT_SCALE,
+  Screen,
+  useDisplayLayout,
+} from '../../components/layout';
 import { Button, MessageView, Text } from '../../components/ui';
 
 interface RecoveryScreenProps {
@@ -9,11 +15,18 @@ interface RecoveryScreenProps {
 
 /** Replaces the app when it cannot start or a screen fails to render. */
 export function RecoveryScreen({ title, message, onRetry }: RecoveryScreenProps) {
+  const maxWidth = getLeadingWidth(useDisplayLayout());
   return (
     <Screen
       header={
         <HeaderSurface hasRoundedFoot>
-          <Text variant="title" color="onDark" numberOfLines={1}>
+          <Text
+            style={{ maxWidth }}
+            variant="title"
+            color="onDark"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             Scuffproof
           </Text>
         </HeaderSurface>

@@ -9,6 +9,7 @@ import { DamageMapCard } from './components/DamageMapCard';
 import { DetailSheets } from './components/DetailSheets';
 import { NextStepButton } from './components/NextStepButton';
 import { StageList } from './components/StageList';
+import { TabletopPanes } from './components/TabletopPanes';
 import { ToolTiles } from './components/ToolTiles';
 import { WidePanes } from './components/WidePanes';
 import { useRentalDetailScreen } from './useRentalDetailScreen';
@@ -43,24 +44,32 @@ function RentalDetailView({ record, ...props }: RentalDetailProps & { record: Re
     />
   );
 
+  function renderPanes() {
+    if (fold?.posture === 'tabletop') {
+      return <TabletopPanes header={header} detail={detail} fold={fold} />;
+    }
+    if (isWide) {
+      return <WidePanes header={header} detail={detail} exportFlow={exportFlow} />;
+    }
+    return (
+      <Screen
+        header={header}
+        secondary={
+          <>
+            <ToolTiles detail={detail} hasExportTile />
+            <DamageMapCard detail={detail} />
+          </>
+        }
+        footer={<NextStepButton detail={detail} />}
+      >
+        <StageList detail={detail} />
+      </Screen>
+    );
+  }
+
   return (
     <>
-      {isWide && fold?.posture !== 'tabletop' ? (
-        <WidePanes header={header} detail={detail} exportFlow={exportFlow} />
-      ) : (
-        <Screen
-          header={header}
-          secondary={
-            <>
-              <ToolTiles detail={detail} hasExportTile />
-              <DamageMapCard detail={detail} hasMarkList />
-            </>
-          }
-          footer={<NextStepButton detail={detail} />}
-        >
-          <StageList detail={detail} />
-        </Screen>
-      )}
+      {renderPanes()}
       <DetailSheets detail={detail} />
       <ExportSheets flow={exportFlow} />
     </>

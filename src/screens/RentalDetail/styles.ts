@@ -42,5 +42,11 @@ export const useStyles = createThemedStyles((colors) => ({
   compactCard: { paddingVertical: spacing.md },
 
   tallMapCard: { flexGrow: 1 },
-  diagram: { flexGrow: 1, justifyContent: 'center' },
+  diagram: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.maxDialogWidth,
+    alignSelf: 'center',
+    justifyContent: 'center',
+  },
 }));

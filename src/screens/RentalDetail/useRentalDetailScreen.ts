@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { isStageBlocked } from '../../domain/nextStep';
+import { isStageBlocked } from '../../domain/stageRules';
 import type { RentalRecord, StageKind } from '../../domain/types';
 import type { ZoneKey } from '../../domain/zones';
 import type { CaptureTarget, ScreenProps } from '../../navigation/routes';

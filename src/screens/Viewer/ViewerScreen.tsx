@@ -4,6 +4,7 @@ import { RentalLoader } from '../../components/rental/RentalLoader';
 import { ThemeContext, themes } from '../../design-system';
 import type { RentalRecord } from '../../domain/types';
 import type { ScreenProps } from '../../navigation/routes';
+import { NearbyPhotos } from './components/NearbyPhotos';
 import { PhotoDetails } from './components/PhotoDetails';
 import { DeletePhotoSheet, PhotoNoteSheet } from './components/PhotoSheets';
 import { ViewerActions, ViewerTitleBar } from './components/ViewerBars';
@@ -24,7 +25,7 @@ export function ViewerScreen(props: ViewerProps) {
 }
 
 function ViewerView({ record, ...props }: ViewerProps & { record: RentalRecord }) {
-  const { photo, index, photoCount, moveBy, openSheet, setOpenSheet } = useViewerScreen(
+  const { photo, photos, index, photoCount, moveBy, openSheet, setOpenSheet } = useViewerScreen(
     record,
     props,
   );
@@ -51,7 +52,12 @@ function ViewerView({ record, ...props }: ViewerProps & { record: RentalRecord }
           />
         }
         photo={<ZoomablePhoto key={photo.id} record={record} photo={photo} onSwipe={moveBy} />}
-        details={<PhotoDetails photo={photo} />}
+        details={
+          <>
+            <PhotoDetails photo={photo} />
+            <NearbyPhotos record={record} photos={photos} index={index} onMove={moveBy} />
+          </>
+        }
         actions={
           <ViewerActions
             hasNote={photo.note !== null}

@@ -13,6 +13,7 @@ export const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
+  wideBottomPanel: { height: '34%' },
   sidePanel: { width: SIDE_PANEL_WIDTH },
   details: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.sm },
   detailRow: { alignItems: 'flex-start' },

@@ -29,6 +29,7 @@ export function useViewerScreen(record: RentalRecord, { route }: ScreenProps<'Vi
   return {
     /** Undefined once the last photo has been deleted. */
     photo: photos[index],
+    photos,
     index,
     photoCount: photos.length,
     moveBy: (step: number) => setRequestedIndex(clampIndex(index + step)),

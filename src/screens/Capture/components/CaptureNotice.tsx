@@ -62,7 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   warning: { backgroundColor: colors.card },
   error: { backgroundColor: colors.errorFill },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: spacing.sm },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, paddingVertical: spacing.sm },
   actions: { flexShrink: 1, gap: 0, paddingRight: spacing.xs },
   action: {
     minHeight: sizes.touchTarget,

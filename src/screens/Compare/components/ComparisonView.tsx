@@ -11,6 +11,7 @@ import { getUprightSize } from '../../../domain/photoGeometry';
 import { type RentalRecord, STAGE_KINDS, type StageKind } from '../../../domain/types';
 import { useStyles } from '../styles';
 import type { CompareMode } from '../useCompareScreen';
+import { PhotoBackdrop } from './PhotoBackdrop';
 import { PhotoCaption } from './PhotoCaption';
 import { WipeSlider } from './WipeSlider';
 
@@ -38,6 +39,7 @@ export function ComparisonView({ record, comparison, mode, onSwipe }: Comparison
     const label = joinLabels(comparison.label, STAGE_LABELS[stageKind]);
     return photo ? (
       <View style={styles.photoArea}>
+        <PhotoBackdrop photoId={photo.id} />
         <ZoomLayer zoom={zoom}>
           <FullPhoto photo={photo} size="large" label={label} />
         </ZoomLayer>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useDisplayLayout, useMeasuredSize } from '../../../components/layout';
 import { PhotoImage } from '../../../components/photo/PhotoImage';
-import { Row, Text, Touchable } from '../../../components/ui';
+import { PagedItems, Row, Text, Touchable } from '../../../components/ui';
 import { joinLabels } from '../../../domain/format';
 import { STAGE_LABELS } from '../../../domain/labels';
 import { type Photo, STAGE_KINDS, type StageKind } from '../../../domain/types';
@@ -10,6 +10,8 @@ import { useStyles } from '../styles';
 import type { CompareState } from '../useCompareScreen';
 
 const MIN_TILE_WIDTH = 140;
+/** Every slot and a few damage marks. */
+const PAIR_PAGE_SIZE = 36;
 
 export function PairOverview({ state }: { state: CompareState }) {
   const styles = useStyles();
@@ -19,30 +21,38 @@ export function PairOverview({ state }: { state: CompareState }) {
 
   return (
     <View onLayout={onLayout} style={styles.overview}>
-      {state.comparisons.map((comparison, index) => (
-        <Touchable
-          key={comparison.id}
-          aria-label={joinLabels(
-            comparison.label,
-            ...STAGE_KINDS.map((kind) => !comparison[kind] && `${STAGE_LABELS[kind]} not captured`),
-          )}
-          onPress={() => state.selectIndex(index)}
-          style={[
-            styles.overviewTile,
-            { width: Math.floor(size.width / columnCount) },
-            index === state.index && styles.selectedTile,
-          ]}
-        >
-          <Row gap="xs">
-            {STAGE_KINDS.map((stageKind) => (
-              <PairThumbnail key={stageKind} stageKind={stageKind} photo={comparison[stageKind]} />
-            ))}
-          </Row>
-          <Text variant="captionStrong" numberOfLines={2}>
-            {comparison.label}
-          </Text>
-        </Touchable>
-      ))}
+      <PagedItems items={state.comparisons} pageSize={PAIR_PAGE_SIZE}>
+        {(comparison, index) => (
+          <Touchable
+            key={comparison.id}
+            aria-label={joinLabels(
+              comparison.label,
+              ...STAGE_KINDS.map(
+                (kind) => !comparison[kind] && `${STAGE_LABELS[kind]} not captured`,
+              ),
+            )}
+            onPress={() => state.selectIndex(index)}
+            style={[
+              styles.overviewTile,
+              { width: Math.floor(size.width / columnCount) },
+              index === state.index && styles.selectedTile,
+            ]}
+          >
+            <Row gap="xs">
+              {STAGE_KINDS.map((stageKind) => (
+                <PairThumbnail
+                  key={stageKind}
+                  stageKind={stageKind}
+                  photo={comparison[stageKind]}
+                />
+              ))}
+            </Row>
+            <Text variant="captionStrong" numberOfLines={2}>
+              {comparison.label}
+            </Text>
+          </Touchable>
+        )}
+      </PagedItems>
     </View>
   );
 }

@@ -1,12 +1,9 @@
-import { StyleSheet } from 'react-native';
-
 import { useDisplayLayout } from '../../../components/layout';
-import { PhotoImage } from '../../../components/photo/PhotoImage';
+import { PhotoMosaic } from '../../../components/photo/PhotoMosaic';
 import { Card, Icon, type IconName, Row, SectionTitle, Text } from '../../../components/ui';
-import { radii, tones } from '../../../design-system';
+import { tones } from '../../../design-system';
 import { type ExportOptions, getReportPhotos } from '../../../domain/exportOptions';
 import { getExportSummary, type SummaryLine } from '../../../domain/exportSummary';
-import { describePhotoSubject } from '../../../domain/labels';
 import type { RentalRecord } from '../../../domain/types';
 
 const TONE_ICONS: Record<SummaryLine['tone'], IconName> = {
@@ -15,38 +12,27 @@ const TONE_ICONS: Record<SummaryLine['tone'], IconName> = {
   neutral: 'remove-circle-outline',
 };
 
-const THUMBNAIL_COUNT = 4;
+const THUMBNAIL_COUNT = 8;
+const COLUMN_COUNT = 4;
 
 interface ReportSummaryProps {
   record: RentalRecord;
   options: ExportOptions;
 }
 
-function ThumbnailRow({ record, options }: ReportSummaryProps) {
-  return (
-    <Row>
-      {getReportPhotos(record, options)
-        .slice(0, THUMBNAIL_COUNT)
-        .map((photo) => (
-          <PhotoImage
-            key={photo.id}
-            photo={photo}
-            size="thumbnail"
-            label={describePhotoSubject(record, photo)}
-            style={styles.thumbnail}
-          />
-        ))}
-    </Row>
-  );
-}
-
 export function ReportSummary({ record, options }: ReportSummaryProps) {
-  const { isWide } = useDisplayLayout();
+  const { hasTallPanes } = useDisplayLayout();
   return (
     <>
       <SectionTitle title="In this report" />
       <Card>
-        {isWide && <ThumbnailRow record={record} options={options} />}
+        {hasTallPanes && (
+          <PhotoMosaic
+            record={record}
+            photos={getReportPhotos(record, options).slice(0, THUMBNAIL_COUNT)}
+            columnCount={COLUMN_COUNT}
+          />
+        )}
         {getExportSummary(record, options).map(({ tone, text }) => (
           <Row key={text} gap="md">
             <Icon name={TONE_ICONS[tone]} color={tones[tone].foreground} />
@@ -57,12 +43,3 @@ export function ReportSummary({ record, options }: ReportSummaryProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: {
-    flex: 1,
-    maxWidth: `${100 / THUMBNAIL_COUNT}%`,
-    aspectRatio: 4 / 3,
-    borderRadius: radii.thumbnail,
-  },
-});

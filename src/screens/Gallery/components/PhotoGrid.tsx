@@ -6,33 +6,20 @@ import { PhotoImage } from '../../../components/photo/PhotoImage';
 import { SectionTitle, Text, Touchable } from '../../../components/ui';
 import { joinLabels } from '../../../domain/format';
 import { describeAddedDate, describePhotoSubject } from '../../../domain/labels';
-import {
-  getSetPhotos,
-  getStagePhotoSets,
-  isAddendum,
-  isDeleted,
-} from '../../../domain/rentalRecord';
-import type { Photo, PhotoSet, RentalRecord, StageKind } from '../../../domain/types';
+import type { Photo, RentalRecord } from '../../../domain/types';
+import type { GridItem } from '../gridItems';
 import { styles } from '../styles';
 
 const MIN_CELL_WIDTH = 104;
 const MAX_COLUMN_COUNT = 6;
 
-/** The stage's photos. Each addendum is preceded by its set, which is shown as a title. */
-function createGridItems(record: RentalRecord, stageKind: StageKind): (PhotoSet | Photo)[] {
-  return getStagePhotoSets(record, stageKind).flatMap((photoSet) => {
-    const photos = getSetPhotos(record, photoSet.id).filter((photo) => !isDeleted(photo));
-    return isAddendum(photoSet) && photos.length > 0 ? [photoSet, ...photos] : photos;
-  });
-}
-
 interface PhotoGridProps {
   record: RentalRecord;
-  stageKind: StageKind;
+  items: GridItem[];
   onOpen(photoId: string): void;
 }
 
-export function PhotoGrid({ record, stageKind, onOpen }: PhotoGridProps) {
+export function PhotoGrid({ record, items, onOpen }: PhotoGridProps) {
   const { width, fold, fontScale } = useDisplayLayout();
   const gridWidth = fold?.posture === 'book' ? fold.start : width;
   const fittingCount = Math.floor(gridWidth / (MIN_CELL_WIDTH * fontScale));
@@ -56,7 +43,7 @@ export function PhotoGrid({ record, stageKind, onOpen }: PhotoGridProps) {
 
   return (
     <FlashList
-      data={createGridItems(record, stageKind)}
+      data={items}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
       getItemType={(item) => ('sha256' in item ? 'photo' : 'title')}

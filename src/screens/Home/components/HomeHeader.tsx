@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { HeaderSurface, useDisplayLayout } from '../../../components/layout';
+import {
+  getLeadingWidth,
+  HeaderSurface,
+  MAX_HEADER_FONT_SCALE,
+  useDisplayLayout,
+} from '../../../components/layout';
 import { Icon, IconButton, Row, Stack, Text, Touchable } from '../../../components/ui';
 import { sizes, spacing } from '../../../design-system';
 import { describeEntitlement } from '../../../domain/entitlement';
@@ -13,7 +18,8 @@ const MAX_INLINE_ENTRY_WIDTH = 320;
 
 export function HomeHeader() {
   const navigation = useNavigation();
-  const { hasTwoPanes, isTextLarge, fold, width, insets } = useDisplayLayout();
+  const layout = useDisplayLayout();
+  const { hasTwoPanes, isTextLarge, isShort, fold, width, insets } = layout;
   const trailingStart = fold?.posture === 'book' ? fold.start + fold.size : width / 2;
   const inlineEntryWidth = Math.min(
     MAX_INLINE_ENTRY_WIDTH,
@@ -23,11 +29,12 @@ export function HomeHeader() {
   return (
     <HeaderSurface hasRoundedFoot>
       <Stack gap="md">
-        <Row gap="md">
-          <Stack isFlexible>
+        <Row gap="md" isSpread>
+          <Stack isFlexible style={{ maxWidth: getLeadingWidth(layout) }}>
             <Text
               role="heading"
-              variant={isTextLarge ? 'cardTitle' : 'title'}
+              variant={isShort ? 'heading' : 'title'}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               color="onDark"
               numberOfLines={1}
             >
@@ -39,16 +46,18 @@ export function HomeHeader() {
               </Text>
             )}
           </Stack>
-          {hasTwoPanes && (
-            <View style={{ width: inlineEntryWidth }}>
-              <PurchaseEntry />
-            </View>
-          )}
-          <IconButton
-            icon="settings-outline"
-            label="Settings"
-            onPress={() => navigation.navigate('Settings')}
-          />
+          <Row gap="md">
+            {hasTwoPanes && (
+              <View style={{ width: inlineEntryWidth }}>
+                <PurchaseEntry />
+              </View>
+            )}
+            <IconButton
+              icon="settings-outline"
+              label="Settings"
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </Row>
         </Row>
         {!hasTwoPanes && <PurchaseEntry />}
       </Stack>
@@ -69,10 +78,14 @@ function PurchaseEntry() {
     >
       <Icon name={entitlement?.lifetime ? 'infinite' : 'ticket-outline'} color="onDarkAccent" />
       <Row isFlexible isSpread isWrapping style={styles.purchaseLabels}>
-        <Text variant="secondaryStrong" color="onDark">
+        <Text
+          variant="secondaryStrong"
+          color="onDark"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           Purchase options
         </Text>
-        <Text variant="secondary" color="onDark">
+        <Text variant="secondary" color="onDark" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {status}
         </Text>
       </Row>

@@ -33,7 +33,13 @@ function describeUnfinishedWork({ stages, hasUnfinishedAddendum }: RentalSummary
   return hasUnfinishedAddendum ? 'Added photos not finished' : null;
 }
 
-export function RentalCard({ summary, onPress }: { summary: RentalSummary; onPress(): void }) {
+interface RentalCardProps {
+  summary: RentalSummary;
+  hasLargeCover: boolean;
+  onPress(): void;
+}
+
+export function RentalCard({ summary, hasLargeCover, onPress }: RentalCardProps) {
   const styles = useStyles();
   const { isTextLarge } = useDisplayLayout();
   const { rental, stages, coverPhoto } = summary;
@@ -47,15 +53,16 @@ export function RentalCard({ summary, onPress }: { summary: RentalSummary; onPre
     unfinishedWork,
     rental.unlocked && 'Paid',
   );
-  const Heading = isTextLarge ? Stack : Row;
+  const coverStyle = [styles.cover, hasLargeCover && styles.largeCover];
+  const Layout = isTextLarge ? Stack : Row;
 
   return (
     <TouchableCard aria-label={label} onPress={onPress} style={styles.rentalCard}>
-      <Heading gap="md">
+      <Layout gap="md">
         {coverPhoto ? (
-          <PhotoImage photo={coverPhoto} size="thumbnail" label="Car" style={styles.cover} />
+          <PhotoImage photo={coverPhoto} size="thumbnail" label="Car" style={coverStyle} />
         ) : (
-          <View style={[styles.cover, styles.emptyCover]}>
+          <View style={[coverStyle, styles.emptyCover]}>
             <Icon name="car-sport-outline" size="hero" color="textSecondary" />
           </View>
         )}
@@ -75,26 +82,27 @@ export function RentalCard({ summary, onPress }: { summary: RentalSummary; onPre
           </Text>
         </Stack>
         {!isTextLarge && <Icon name="chevron-forward" color="textSecondary" />}
-      </Heading>
+      </Layout>
       {unfinishedWork && (
         <Row>
           <Badge icon="alert-circle" label={unfinishedWork} tone="warning" />
         </Row>
       )}
-      <Row gap="lg" style={styles.stageMeters}>
+      <Layout gap={isTextLarge ? 'sm' : 'lg'}>
         {STAGE_KINDS.map((kind) => (
           <StageMeter key={kind} kind={kind} stage={stages[kind]} />
         ))}
-      </Row>
+      </Layout>
     </TouchableCard>
   );
 }
 
 function StageMeter({ kind, stage }: { kind: StageKind; stage: StageSummary }) {
   const styles = useStyles();
+  const { isTextLarge } = useDisplayLayout();
   const isFinished = stage.status === 'finished';
   return (
-    <Stack gap="xs" isFlexible>
+    <Stack gap="xs" isFlexible={!isTextLarge}>
       <Row isSpread isWrapping style={styles.stageLabels}>
         <Text variant="captionStrong">{STAGE_LABELS[kind]}</Text>
         <Text variant="caption" color="textSecondary">

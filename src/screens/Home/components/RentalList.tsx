@@ -1,25 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { useDisplayLayout } from '../../../components/layout';
-import { MessageView, SectionTitle } from '../../../components/ui';
+import { SectionTitle } from '../../../components/ui';
 import { useStyles } from '../styles';
 import type { HomeListItem } from '../useHomeScreen';
 import { RentalCard } from './RentalCard';
 
 const MIN_COLUMN_WIDTH = 340;
+const MIN_WIDTH_FOR_LARGE_COVERS = 500;
 
 interface RentalListProps {
   items: HomeListItem[];
-  onOpen(rentalId: string): void;
+  emptyView: ReactNode;
 }
 
-export function RentalList({ items, onOpen }: RentalListProps) {
+export function RentalList({ items, emptyView }: RentalListProps) {
   const styles = useStyles();
-  const { width, fold, fontScale } = useDisplayLayout();
-  const listWidth = fold?.posture === 'book' ? fold.start : width;
+  const navigation = useNavigation();
+  const { width, fold, fontScale, hasTwoPanes } = useDisplayLayout();
+  const listWidth = hasTwoPanes && fold?.posture !== 'tabletop' ? width / 2 : width;
   const columnCount = Math.max(1, Math.floor(listWidth / (MIN_COLUMN_WIDTH * fontScale)));
+  const hasLargeCovers = listWidth / columnCount >= MIN_WIDTH_FOR_LARGE_COVERS;
 
+  if (items.length === 0) {
+    return (
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.emptyList}
+      >
+        {emptyView}
+      </ScrollView>
+    );
+  }
   return (
     <FlashList
       data={items}
@@ -34,19 +50,16 @@ export function RentalList({ items, onOpen }: RentalListProps) {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.listContent}
-      ListEmptyComponent={
-        <MessageView
-          icon="search"
-          title="No rentals match"
-          message="Try part of the car’s name, its plate, the company or the agreement number."
-        />
-      }
       renderItem={({ item }) => (
         <View style={styles.listCell}>
           {typeof item === 'string' ? (
             <SectionTitle title={item} />
           ) : (
-            <RentalCard summary={item} onPress={() => onOpen(item.rental.id)} />
+            <RentalCard
+              summary={item}
+              hasLargeCover={hasLargeCovers}
+              onPress={() => navigation.navigate('RentalDetail', { rentalId: item.rental.id })}
+            />
           )}
         </View>
       )}

@@ -1,10 +1,14 @@
+import { useDisplayLayout } from '../../../components/layout';
 import { Card, ListRow, SectionTitle } from '../../../components/ui';
+import { FramedCarIllustration } from '../../../components/vehicle/FramedCarIllustration';
 
 export function PackageBenefits() {
+  const { hasTallPanes } = useDisplayLayout();
   return (
     <>
       <SectionTitle title="In the full package" />
       <Card>
+        {hasTallPanes && <FramedCarIllustration />}
         <ListRow
           icon="document-text-outline"
           title="The report"

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ChoiceCard, ConfirmSheet, Stack } from '../../../components/ui';
+import { ChoiceCard, ConfirmSheet, PagedItems, Stack } from '../../../components/ui';
 import { formatCount, joinLabels } from '../../../domain/format';
 import type { Rental } from '../../../domain/types';
 import { useUnlockRentalMutation } from '../../../redux/endpoints/purchases';
@@ -34,16 +34,18 @@ export function UnlockSheet({ rentals, packCredits, onClose }: UnlockSheetProps)
       onClose={onClose}
     >
       <Stack role="radiogroup" aria-label="Rental to unlock" gap="sm">
-        {rentals.map((rental) => (
-          <ChoiceCard
-            key={rental.id}
-            icon="car-outline"
-            title={rental.vehicleLabel}
-            subtitle={joinLabels(rental.plate, rental.company)}
-            isSelected={rental.id === rentalId}
-            onPress={() => setRentalId(rental.id)}
-          />
-        ))}
+        <PagedItems items={rentals}>
+          {(rental) => (
+            <ChoiceCard
+              key={rental.id}
+              icon="car-outline"
+              title={rental.vehicleLabel}
+              subtitle={joinLabels(rental.plate, rental.company)}
+              isSelected={rental.id === rentalId}
+              onPress={() => setRentalId(rental.id)}
+            />
+          )}
+        </PagedItems>
       </Stack>
     </ConfirmSheet>
   );

@@ -1,6 +1,7 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, Row, Text } from '../../../components/ui';
+import { Button, Card, PagedItems, Row, Text } from '../../../components/ui';
 import { MarkLegend } from '../../../components/vehicle/MarkLegend';
 import { VehicleDiagram } from '../../../components/vehicle/VehicleDiagram';
 import { getDamageMarkDetails } from '../../../domain/damageMarks';
@@ -9,16 +10,17 @@ import { useStyles } from '../styles';
 import type { RentalDetail } from '../useRentalDetailScreen';
 import { MarkRow } from './MarkRow';
 
+const MARK_PAGE_SIZE = 10;
+
 interface DamageMapCardProps {
   detail: RentalDetail;
   /** True if the card has a pane and a section title of its own. */
   isPane?: boolean;
-  hasMarkList?: boolean;
 }
 
-export function DamageMapCard({ detail, isPane, hasMarkList }: DamageMapCardProps) {
+export function DamageMapCard({ detail, isPane }: DamageMapCardProps) {
   const styles = useStyles();
-  const marks = getDamageMarkDetails(detail.record);
+  const marks = useMemo(() => getDamageMarkDetails(detail.record), [detail.record]);
   const origins = [...new Set(marks.map(({ origin }) => origin))];
 
   return (
@@ -47,7 +49,9 @@ export function DamageMapCard({ detail, isPane, hasMarkList }: DamageMapCardProp
           Seen a scratch or a dent? Tap where it is.
         </Text>
       )}
-      {hasMarkList && marks.map((mark) => <MarkRow key={mark.id} detail={detail} mark={mark} />)}
+      <PagedItems items={marks} pageSize={MARK_PAGE_SIZE}>
+        {(mark) => <MarkRow key={mark.id} detail={detail} mark={mark} />}
+      </PagedItems>
       <Button
         label="Mark damage"
         icon="add"

@@ -31,7 +31,7 @@ export function WidePanes({ header, detail, exportFlow }: WidePanesProps) {
   const trailingWidth = fold ? width - fold.start - fold.size : width * 0.75;
   const hasMapPane = trailingWidth / fontScale >= MIN_WIDTH_FOR_MAP_PANE;
   const hasStageStep = getNextStep(detail.record).action !== 'export';
-  const isCompact = !fold && hasMapPane && width < MIN_WIDTH_FOR_FULL_PANES;
+  const isCompact = !fold && hasMapPane && width / fontScale < MIN_WIDTH_FOR_FULL_PANES;
 
   return (
     <View style={styles.wideScreen}>
@@ -58,7 +58,7 @@ export function WidePanes({ header, detail, exportFlow }: WidePanesProps) {
           {hasMapPane && (
             <Pane style={[styles.pane, !isCompact && styles.mapPane]}>
               <SectionTitle title="Damage map" />
-              <DamageMapCard detail={detail} isPane hasMarkList={!isCompact} />
+              <DamageMapCard detail={detail} isPane />
             </Pane>
           )}
           <Pane

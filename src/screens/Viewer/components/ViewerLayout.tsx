@@ -9,14 +9,16 @@ type ViewerLayoutProps = Record<'titleBar' | 'photo' | 'details' | 'actions', Re
 /** The photo above or beside its details. A hinge falls between the two. */
 export function ViewerLayout({ titleBar, photo, details, actions }: ViewerLayoutProps) {
   const styles = useStyles();
-  const { fold, insets, isLandscape } = useDisplayLayout();
+  const { fold, insets, isLandscape, isWide } = useDisplayLayout();
   const isSideBySide = fold ? fold.posture === 'book' : isLandscape;
   const foldedPhotoPane =
     fold &&
     (isSideBySide
       ? { width: fold.start - insets.left, marginRight: fold.size }
       : { height: fold.start, marginBottom: fold.size });
-  const unfoldedPanel = isSideBySide ? styles.sidePanel : styles.bottomPanel;
+  const unfoldedPanel = isSideBySide
+    ? styles.sidePanel
+    : [styles.bottomPanel, isWide && styles.wideBottomPanel];
 
   return (
     <View

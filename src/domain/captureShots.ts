@@ -1,5 +1,6 @@
 import type { PhotoTarget } from './photoTarget';
 import {
+  findDamageMark,
   findOpenPhotoSet,
   getMainPhotoSet,
   getSetPhotos,
@@ -57,7 +58,7 @@ export function isSameShot(first: Shot, second: Shot): boolean {
 }
 
 export function findShotMark({ record }: CaptureScope, shot: Shot): DamageMark | undefined {
-  return record.damageMarks.find(({ id }) => id === shot.damageMarkId);
+  return findDamageMark(record, shot.damageMarkId);
 }
 
 /** Whether the stage is finished, so that new photos go into an addendum. */

@@ -1,6 +1,6 @@
 import { getClaimPhotos } from './claimPhotos';
 import { type DamageMarkDetail, getDamageMarkDetails } from './damageMarks';
-import { formatCount, formatInstant, formatInstantWithOffset } from './format';
+import { formatCount, formatInstant, formatInstantWithOffset, joinAsList } from './format';
 import {
   findTimestamp,
   getMainPhotoSet,
@@ -35,7 +35,7 @@ function describeDates(photos: Photo[]): string {
   const dates = [...photos]
     .sort((first, second) => Date.parse(first.capturedAt) - Date.parse(second.capturedAt))
     .map(({ capturedAt, utcOffsetMinutes }) => formatInstant(capturedAt, utcOffsetMinutes, 'date'));
-  return [...new Set(dates)].join(' and ');
+  return joinAsList([...new Set(dates)]);
 }
 
 function describeStagePhotos(record: RentalRecord, stageKind: StageKind, photos: Photo[]) {

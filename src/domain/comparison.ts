@@ -1,9 +1,9 @@
 import { getDamageMarkDetails } from './damageMarks';
+import { describeDamageMark } from './labels';
 import { getSlotPairs } from './photoPairs';
 import { isDeleted } from './rentalRecord';
 import { getSlot } from './slots';
 import type { Photo, RentalRecord } from './types';
-import { ZONES } from './zones';
 
 export interface Comparison {
   id: string;
@@ -13,7 +13,8 @@ export interface Comparison {
 }
 
 function getDamageComparisons(record: RentalRecord): Comparison[] {
-  return getDamageMarkDetails(record).flatMap(({ id, number, zone, photos }) => {
+  return getDamageMarkDetails(record).flatMap((mark) => {
+    const { id, photos } = mark;
     const pickupPhotos = [...photos.pickup, ...photos.addendum].filter(
       (photo) => photo.stageId === record.stages.pickup.id && !isDeleted(photo),
     );
@@ -24,7 +25,7 @@ function getDamageComparisons(record: RentalRecord): Comparison[] {
     const pairCount = Math.max(pickupPhotos.length, returnPhotos.length);
     return Array.from({ length: pairCount }, (_, index) => ({
       id: `${id}-${index}`,
-      label: `Damage ${number} · ${ZONES[zone].label}`,
+      label: describeDamageMark(mark),
       pickup: pickupPhotos[index] ?? pickupPhotos.at(-1),
       return: returnPhotos[index] ?? returnPhotos.at(-1),
     }));

@@ -1,9 +1,16 @@
 import { describeAddedDate } from './labels';
 import { getMainPhotoSet, getPhotoSet, isAddendum } from './rentalRecord';
-import type { DamageMark, Photo, RentalRecord, StageKind } from './types';
+import { type DamageMark, type Photo, type RentalRecord, STAGE_KINDS } from './types';
 
 /** Where a mark was first recorded: a stage's main set, or any addendum. */
-export type MarkOrigin = StageKind | 'addendum';
+export const MARK_ORIGINS = [...STAGE_KINDS, 'addendum'] as const;
+export type MarkOrigin = (typeof MARK_ORIGINS)[number];
+
+export const MARK_ORIGIN_LABELS: Record<MarkOrigin, string> = {
+  pickup: 'Marked at pickup',
+  return: 'Marked at return',
+  addendum: 'Added later',
+};
 
 export interface DamageMarkDetail extends DamageMark {
   origin: MarkOrigin;
@@ -26,7 +33,7 @@ export function getDamageMarkDetails(record: RentalRecord, locale?: string): Dam
       origin: isAddendum(photoSet) ? 'addendum' : photoSet.stageKind,
       originLabel: isAddendum(photoSet)
         ? describeAddedDate(addedAt, photoSet.utcOffsetMinutes, locale)
-        : `Marked at ${photoSet.stageKind}`,
+        : MARK_ORIGIN_LABELS[photoSet.stageKind],
       photos: {
         pickup: photos.filter(({ photoSetId }) => photoSetId === pickupSetId),
         return: photos.filter(({ photoSetId }) => photoSetId === returnSetId),

@@ -1,4 +1,5 @@
-import { isDeleted } from './rentalRecord';
+import { NO_LOCATION } from './photoLocation';
+import { hasOriginal, isDeleted } from './rentalRecord';
 import { isPaperworkSlot } from './slots';
 import type { OmittedReason, Photo, RentalRecord } from './types';
 
@@ -18,7 +19,7 @@ export const DEFAULT_EXPORT_OPTIONS: ExportOptions = {
 };
 
 /** Whether an export may hold nothing of `photo` but its manifest line. */
-export function isWithheld(photo: Photo, options: ExportOptions): boolean {
+function isWithheld(photo: Photo, options: ExportOptions): boolean {
   return isDeleted(photo) || (isPaperworkSlot(photo.slotKey) && !options.isPaperworkIncluded);
 }
 
@@ -43,7 +44,7 @@ export function getOmittedReason(
 
 /** The photos whose picture appears in the report. */
 export function getReportPhotos(record: RentalRecord, options: ExportOptions): Photo[] {
-  return record.photos.filter((photo) => photo.filePath !== null && !isWithheld(photo, options));
+  return record.photos.filter((photo) => hasOriginal(photo) && !isWithheld(photo, options));
 }
 
 /** Clears the note and position of every withheld photo, so that no exported file can hold them. */
@@ -51,9 +52,7 @@ export function redactRecord(record: RentalRecord, options: ExportOptions): Rent
   return {
     ...record,
     photos: record.photos.map((photo) =>
-      isWithheld(photo, options)
-        ? { ...photo, note: null, lat: null, lon: null, accuracyM: null }
-        : photo,
+      isWithheld(photo, options) ? { ...photo, ...NO_LOCATION, note: null } : photo,
     ),
   };
 }

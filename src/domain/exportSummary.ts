@@ -1,16 +1,13 @@
 import { type ExportOptions, getOmittedReason, getReportPhotos } from './exportOptions';
 import { formatCount, formatInstant } from './format';
 import { describePhotoSet } from './labels';
-import { findTimestamp, getSetPhotos, isDeleted } from './rentalRecord';
+import { hasCoordinates } from './photoLocation';
+import { findTimestamp, getSetPhotos, hasOriginal, isDeleted } from './rentalRecord';
 import type { OmittedReason, Photo, PhotoSet, RentalRecord } from './types';
 
 export interface SummaryLine {
   tone: 'success' | 'warning' | 'neutral';
   text: string;
-}
-
-export function hasCoordinates(photo: Photo): boolean {
-  return photo.lat !== null && photo.lon !== null;
 }
 
 function summarizePhotos(record: RentalRecord, photos: Photo[]): SummaryLine[] {
@@ -70,14 +67,14 @@ export function getExportSummary(record: RentalRecord, options: ExportOptions): 
 }
 
 /** What restoring the package would not bring back. Empty if the package is a complete backup. */
-export function getBackupGaps(record: RentalRecord, options: ExportOptions): string[] {
-  const storedPhotos = record.photos.filter(({ filePath }) => filePath !== null);
+export function listBackupOmissions(record: RentalRecord, options: ExportOptions): string[] {
+  const storedPhotos = record.photos.filter(hasOriginal);
   const countOmitted = (reason: OmittedReason) =>
     storedPhotos.filter((photo) => getOmittedReason(photo, options) === reason).length;
   const paperworkCount = countOmitted('excluded');
   const locatedImportCount = countOmitted('containsLocation');
   const placeholderCount = record.photos.filter(
-    (photo) => photo.filePath === null && !isDeleted(photo),
+    (photo) => !hasOriginal(photo) && !isDeleted(photo),
   ).length;
 
   return [

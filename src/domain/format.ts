@@ -17,6 +17,7 @@ export type DateStyle = keyof typeof DATE_STYLES;
 
 // Constructing a formatter costs far more than using one.
 const dateFormatters = new Map<string, Intl.DateTimeFormat>();
+const numberFormatters = new Map<string | undefined, Intl.NumberFormat>();
 
 function getDateFormatter(style: DateStyle, locale?: string): Intl.DateTimeFormat {
   const cacheKey = `${style}|${locale}`;
@@ -57,8 +58,22 @@ export function formatUtcOffset(utcOffsetMinutes: number): string {
   return `UTC${sign}${hours}${minutes === 0 ? '' : `:${String(minutes).padStart(2, '0')}`}`;
 }
 
+/** `formatInstant` followed by the offset, for example "09:42 (UTC+1)". */
+export function formatInstantWithOffset(
+  instant: Instant,
+  utcOffsetMinutes: number,
+  style: DateStyle,
+  locale?: string,
+): string {
+  const text = formatInstant(instant, utcOffsetMinutes, style, locale);
+  return `${text} (${formatUtcOffset(utcOffsetMinutes)})`;
+}
+
 export function formatNumber(value: number, locale?: string): string {
-  return value.toLocaleString(locale, { maximumFractionDigits: 1 });
+  const formatter =
+    numberFormatters.get(locale) ?? new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  numberFormatters.set(locale, formatter);
+  return formatter.format(value);
 }
 
 /** "1 photo" or "2 photos". */
@@ -83,4 +98,9 @@ export function formatCoordinates({ lat, lon }: Coordinates): string {
 /** Joins the non-empty `parts` with a middle dot. */
 export function joinLabels(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** "a", "a and b" or "a, b and c". Hermes has no Intl.ListFormat. */
+export function joinAsList(items: string[]): string {
+  return [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
 }

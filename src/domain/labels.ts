@@ -1,7 +1,8 @@
 import { formatInstant } from './format';
-import { getPhotoSet, isAddendum } from './rentalRecord';
+import { findDamageMark, getPhotoSet, isAddendum } from './rentalRecord';
 import { getSlot } from './slots';
 import type {
+  DamageMark,
   ExportKind,
   HandoverMethod,
   Instant,
@@ -79,12 +80,15 @@ export function describePhotoOrigin(record: RentalRecord, photo: Photo, locale?:
     : STAGE_LABELS[photoSet.stageKind];
 }
 
-/** The slot's label or, for a damage photo, for example "Damage 2 · Bonnet". */
+/** For example "Damage 2 · Bonnet". */
+export function describeDamageMark({ number, zone }: DamageMark): string {
+  return `Damage ${number} · ${ZONES[zone].label}`;
+}
+
+/** The photo's damage mark, or else its slot's label. */
 export function describePhotoSubject(record: RentalRecord, photo: Photo): string {
-  const mark = record.damageMarks.find(({ id }) => id === photo.damageMarkId);
-  return mark
-    ? `Damage ${mark.number} · ${ZONES[mark.zone].label}`
-    : getSlot(photo.slotKey, record.rental.powerType).label;
+  const mark = findDamageMark(record, photo.damageMarkId);
+  return mark ? describeDamageMark(mark) : getSlot(photo.slotKey, record.rental.powerType).label;
 }
 
 /** Why `photo` has no original on this phone, or null if it has one. */

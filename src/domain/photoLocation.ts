@@ -2,7 +2,7 @@ import type { LocationFix } from '../platform/device';
 import type { Coordinates, Instant, Photo } from './types';
 
 /** Fixes arrive every few seconds while there is a signal, so an older one is from elsewhere. */
-export const MAX_FIX_AGE_MS = 60_000;
+const MAX_FIX_AGE_MS = 60_000;
 
 export type PhotoLocation = Pick<Photo, 'lat' | 'lon' | 'accuracyM'>;
 
@@ -24,4 +24,10 @@ export function toPhotoLocation(fix: LocationFix | null, capturedAt: Instant): P
   return isFresh && isValid
     ? { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM }
     : NO_LOCATION;
+}
+
+export type LocatedPhoto = Photo & Coordinates;
+
+export function hasCoordinates(photo: Photo): photo is LocatedPhoto {
+  return photo.lat !== null && photo.lon !== null;
 }

@@ -12,7 +12,7 @@ const WHOLE_NUMBER_PATTERN = /^\d+$|^\d{1,3}([,.'’٬\s])(\d{2,3}\1)*\d{3}$/;
 const NON_ASCII_DIGIT_PATTERN = /[٠-٩۰-۹０-９]/g;
 
 /** Reads "18204", "18,204", "18 204" and "18.204" as 18204. Returns null for any other text. */
-export function parseWholeNumber(text: string): number | null {
+function parseWholeNumber(text: string): number | null {
   const asciiText = text
     .trim()
     .replace(NON_ASCII_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16));

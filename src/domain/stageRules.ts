@@ -1,12 +1,19 @@
 import { AppError } from './errors/AppError';
 import { isMultiPhotoSlot, type SlotKey } from './slots';
-import type { PhotoSet, Stage, StageKind } from './types';
+import type { PhotoSet, RentalRecord, Stage, StageKind } from './types';
 
 type SlotProgress = Pick<PhotoSet, 'skippedSlotKeys' | 'lastSlotKey'>;
 
 /** Return cannot start until pickup is finished. */
+export function isStageBlocked(
+  { stages }: Pick<RentalRecord, 'stages'>,
+  stageKind: StageKind,
+): boolean {
+  return stageKind === 'return' && stages.pickup.status !== 'finished';
+}
+
 export function assertStageAvailable(stages: Record<StageKind, Stage>, stageKind: StageKind): void {
-  if (stageKind === 'return' && stages.pickup.status !== 'finished') {
+  if (isStageBlocked({ stages }, stageKind)) {
     throw new AppError('returnBlocked', `Pickup status is ${stages.pickup.status}`);
   }
 }

@@ -1,5 +1,5 @@
 /**
- * Helpers for the SVG path data of the vehicle drawings. Paths use only the absolute commands
+ * The SVG paths of the vehicle drawings use only the absolute commands
  * M, L, Q, C and Z and write every point as `x,y`, so they can be transformed as text.
  */
 
@@ -59,16 +59,16 @@ export function createRoundedRectanglePath(
   const right = left + width;
   const bottom = top + height;
   const inset = radius * (1 - CIRCLE_CONTROL_RATIO);
-  const at = (x: number, y: number) => formatPoint({ x, y });
+  const formatXy = (x: number, y: number) => formatPoint({ x, y });
   return [
-    `M${at(left + radius, top)} L${at(right - radius, top)}`,
-    `C${at(right - inset, top)} ${at(right, top + inset)} ${at(right, top + radius)}`,
-    `L${at(right, bottom - radius)}`,
-    `C${at(right, bottom - inset)} ${at(right - inset, bottom)} ${at(right - radius, bottom)}`,
-    `L${at(left + radius, bottom)}`,
-    `C${at(left + inset, bottom)} ${at(left, bottom - inset)} ${at(left, bottom - radius)}`,
-    `L${at(left, top + radius)}`,
-    `C${at(left, top + inset)} ${at(left + inset, top)} ${at(left + radius, top)} Z`,
+    `M${formatXy(left + radius, top)} L${formatXy(right - radius, top)}`,
+    `C${formatXy(right - inset, top)} ${formatXy(right, top + inset)} ${formatXy(right, top + radius)}`,
+    `L${formatXy(right, bottom - radius)}`,
+    `C${formatXy(right, bottom - inset)} ${formatXy(right - inset, bottom)} ${formatXy(right - radius, bottom)}`,
+    `L${formatXy(left + radius, bottom)}`,
+    `C${formatXy(left + inset, bottom)} ${formatXy(left, bottom - inset)} ${formatXy(left, bottom - radius)}`,
+    `L${formatXy(left, top + radius)}`,
+    `C${formatXy(left, top + inset)} ${formatXy(left + inset, top)} ${formatXy(left + radius, top)} Z`,
   ].join(' ');
 }
 

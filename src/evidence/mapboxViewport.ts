@@ -33,10 +33,10 @@ function toCoordinates({ x, y }: WorldPoint): Coordinates {
   return { lat: (latRadians * 180) / Math.PI, lon: ((x % 1) - 0.5) * 360 };
 }
 
-function getRange(values: number[]): { centre: number; span: number } {
+function getRange(values: number[]): { center: number; span: number } {
   const min = Math.min(...values);
   const max = Math.max(...values);
-  return { centre: (min + max) / 2, span: max - min };
+  return { center: (min + max) / 2, span: max - min };
 }
 
 /** The narrower of the range as given and the range across the 180th meridian. */
@@ -61,7 +61,7 @@ export function getViewport(locations: Coordinates[]): Viewport {
     getFittingZoom(MAP_SIZE.height, vertical.span),
   );
   return {
-    ...toCoordinates({ x: horizontal.centre, y: vertical.centre }),
+    ...toCoordinates({ x: horizontal.center, y: vertical.center }),
     zoom: Math.max(0, zoom),
   };
 }

@@ -1,8 +1,9 @@
 import { getDamageMarkDetails, type DamageMarkDetail } from '../domain/damageMarks';
 import { DEFAULT_EXPORT_OPTIONS, redactRecord } from '../domain/exportOptions';
 import { describeOmission } from '../domain/labels';
+import { hasCoordinates, type LocatedPhoto, NO_LOCATION } from '../domain/photoLocation';
 import { isPaperworkSlot } from '../domain/slots';
-import type { Coordinates, Photo, RentalRecord } from '../domain/types';
+import type { Photo, RentalRecord } from '../domain/types';
 import { REPORT_LOCALE } from './reportText';
 import type { ReportInput } from './types';
 
@@ -11,15 +12,8 @@ export interface ReportModel extends ReportInput {
   marks: DamageMarkDetail[];
 }
 
-export type LocatedPhoto = Photo & Coordinates;
-
 function removeLocations(record: RentalRecord): RentalRecord {
-  const photos = record.photos.map((photo) => ({
-    ...photo,
-    lat: null,
-    lon: null,
-    accuracyM: null,
-  }));
+  const photos = record.photos.map((photo) => ({ ...photo, ...NO_LOCATION }));
   return { ...record, photos };
 }
 
@@ -44,17 +38,13 @@ export function describeAbsence(model: ReportModel, photo: Photo): string | null
   return describeOmission(photo, REPORT_LOCALE) ?? (isExcluded ? 'Paperwork not included' : null);
 }
 
-export function isPictured(model: ReportModel, photo: Photo): boolean {
+export function hasPicture(model: ReportModel, photo: Photo): boolean {
   return describeAbsence(model, photo) === null;
-}
-
-export function hasLocation(photo: Photo): photo is LocatedPhoto {
-  return photo.lat !== null && photo.lon !== null;
 }
 
 /** The position that stands for `photos`: the first that the device measured, or else an import's. */
 export function findLocatedPhoto(photos: Photo[]): LocatedPhoto | undefined {
-  const locatedPhotos = photos.filter(hasLocation);
+  const locatedPhotos = photos.filter(hasCoordinates);
   return locatedPhotos.find(({ source }) => source === 'camera') ?? locatedPhotos[0];
 }
 

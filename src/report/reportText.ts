@@ -1,4 +1,4 @@
-import { formatInstant, formatUtcOffset, toCalendarDate } from '../domain/format';
+import { formatInstant, formatInstantWithOffset, toCalendarDate } from '../domain/format';
 import { findTimestamp } from '../domain/rentalRecord';
 import type { Instant, Photo, PhotoSet, RentalRecord, TimestampStatus } from '../domain/types';
 
@@ -17,13 +17,11 @@ const MISSING_TIMESTAMP_LABELS: Record<Exclude<TimestampStatus, 'granted'>, stri
 
 /** For example "4 Jan 2027, 09:42:18 (UTC+1)". */
 export function formatLocalTime(instant: Instant, utcOffsetMinutes: number): string {
-  const time = formatInstant(instant, utcOffsetMinutes, 'preciseDateTime', REPORT_LOCALE);
-  return `${time} (${formatUtcOffset(utcOffsetMinutes)})`;
+  return formatInstantWithOffset(instant, utcOffsetMinutes, 'preciseDateTime', REPORT_LOCALE);
 }
 
 export function formatLocalMinute(instant: Instant, utcOffsetMinutes: number): string {
-  const time = formatInstant(instant, utcOffsetMinutes, 'dateTime', REPORT_LOCALE);
-  return `${time} (${formatUtcOffset(utcOffsetMinutes)})`;
+  return formatInstantWithOffset(instant, utcOffsetMinutes, 'dateTime', REPORT_LOCALE);
 }
 
 /** For example "4 Jan 2027, 09:42–09:50 (UTC+1)". */
@@ -42,8 +40,8 @@ export function formatCaptureSpan(first: Photo, last: Photo): string {
     return `${start} to ${end}`;
   }
   const startTime = formatInstant(first.capturedAt, utcOffsetMinutes, 'dateTime', REPORT_LOCALE);
-  const endTime = formatInstant(last.capturedAt, utcOffsetMinutes, 'time', REPORT_LOCALE);
-  return `${startTime}–${endTime} (${formatUtcOffset(utcOffsetMinutes)})`;
+  const endTime = formatInstantWithOffset(last.capturedAt, utcOffsetMinutes, 'time', REPORT_LOCALE);
+  return `${startTime}–${endTime}`;
 }
 
 /** When the renter finished `photoSet`, by the device's clock. */

@@ -2,9 +2,9 @@ import type { TextStyle } from './text/types';
 
 // All lengths are in points.
 
-const POINTS_PER_MILLIMETRE = 72 / 25.4;
+const POINTS_PER_MM = 72 / 25.4;
 
-export const PAGE = { width: 595.28, height: 841.89, margin: 15 * POINTS_PER_MILLIMETRE };
+export const PAGE = { width: 595.28, height: 841.89, margin: 15 * POINTS_PER_MM };
 const FOOTER_HEIGHT = 20;
 export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
 export const CONTENT_HEIGHT = PAGE.height - 2 * PAGE.margin - FOOTER_HEIGHT;

@@ -1,5 +1,5 @@
 import { DEFAULT_EXPORT_OPTIONS } from '../../src/domain/exportOptions';
-import { getBackupGaps, getExportSummary } from '../../src/domain/exportSummary';
+import { listBackupOmissions, getExportSummary } from '../../src/domain/exportSummary';
 import { deletePhoto } from '../../src/services/photos/deletePhoto';
 import { GPS_EXIF, setUpRental } from '../services/exports/exportSetup';
 import { createJpegFile, importPhoto, takePhoto } from '../support/factories';
@@ -27,18 +27,20 @@ test('the summary says when a timestamp is pending', async () => {
   expect(getSummaryTexts(await getRecord())).toContain('Pickup finished, timestamp still pending');
 });
 
-test('a deleted photo is no gap in the backup', async () => {
+test('a deleted photo is not an omission of the backup', async () => {
   const { context, rentalId, photos, getRecord } = await setUpRental();
   await deletePhoto(context, { rentalId, photoId: photos[0].id });
 
-  expect(getBackupGaps(await getRecord(), DEFAULT_EXPORT_OPTIONS)).toEqual([]);
+  expect(listBackupOmissions(await getRecord(), DEFAULT_EXPORT_OPTIONS)).toEqual([]);
 });
 
-test('paperwork that is left out is a gap in the backup', async () => {
+test('paperwork that is left out is an omission of the backup', async () => {
   const { services, rentalId, getRecord } = await setUpRental();
   await takePhoto(services, { rentalId, slotKey: 'paperwork_agreement' });
 
-  expect(getBackupGaps(await getRecord(), DEFAULT_EXPORT_OPTIONS)).toEqual(['1 paperwork photo']);
+  expect(listBackupOmissions(await getRecord(), DEFAULT_EXPORT_OPTIONS)).toEqual([
+    '1 paperwork photo',
+  ]);
 });
 
 test('location off leaves out the locations and the imports that hold one', async () => {
@@ -46,7 +48,7 @@ test('location off leaves out the locations and the imports that hold one', asyn
   await importPhoto(services, { rentalId, path: await createJpegFile({ exif: GPS_EXIF }) });
   const options = { ...DEFAULT_EXPORT_OPTIONS, isLocationIncluded: false };
 
-  expect(getBackupGaps(await getRecord(), options)).toEqual([
+  expect(listBackupOmissions(await getRecord(), options)).toEqual([
     '1 imported original',
     'every location',
   ]);

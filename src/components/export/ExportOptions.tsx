@@ -1,11 +1,11 @@
-import { getBackupGaps } from '../../domain/exportSummary';
+import { listBackupOmissions } from '../../domain/exportSummary';
 import { ChoiceCard, Notice, Stack } from '../ui';
 import { ExportToggles } from './ExportToggles';
 import type { ExportFlow } from './useExportFlow';
 
 export function ExportOptions({ flow }: { flow: ExportFlow }) {
   const { record, kind, options, setKind } = flow;
-  const backupGaps = kind === 'fullPackage' ? getBackupGaps(record, options) : [];
+  const backupOmissions = kind === 'fullPackage' ? listBackupOmissions(record, options) : [];
   return (
     <>
       <Stack role="radiogroup" aria-label="What to send" gap="md">
@@ -25,10 +25,10 @@ export function ExportOptions({ flow }: { flow: ExportFlow }) {
         />
       </Stack>
       <ExportToggles flow={flow} />
-      {backupGaps.length > 0 && (
+      {backupOmissions.length > 0 && (
         <Notice
           tone="info"
-          message={`This package is not a complete backup. It leaves out ${backupGaps.join(' and ')}.`}
+          message={`This package is not a complete backup. It leaves out ${backupOmissions.join(' and ')}.`}
         />
       )}
     </>

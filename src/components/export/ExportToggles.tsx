@@ -1,6 +1,6 @@
 import { getReportPhotos } from '../../domain/exportOptions';
-import { hasCoordinates } from '../../domain/exportSummary';
 import { formatCount } from '../../domain/format';
+import { hasCoordinates } from '../../domain/photoLocation';
 import { isPaperworkSlot } from '../../domain/slots';
 import { Card, Divider, Notice, ToggleRow } from '../ui';
 import type { ExportFlow } from './useExportFlow';
@@ -20,7 +20,7 @@ function MapToggle({ flow }: { flow: ExportFlow }) {
         subtitle={
           hasLocation
             ? 'Shares the area and your IP address with Mapbox'
-            : 'There is no location to show'
+            : 'A map needs the photos’ location'
         }
         isOn={isOn}
         isDisabled={!hasLocation}

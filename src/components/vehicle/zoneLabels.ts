@@ -1,4 +1,5 @@
 import type { DamageMarkDetail } from '../../domain/damageMarks';
+import { formatCount } from '../../domain/format';
 import { type ZoneKey, ZONES } from '../../domain/zones';
 
 /** What the diagram needs to know about a damage mark. */
@@ -7,10 +8,7 @@ export type DiagramMark = Pick<DamageMarkDetail, 'id' | 'number' | 'zone' | 'ori
 /** For example "2 marks", or undefined if `zone` has none. */
 export function describeMarkCount(zone: ZoneKey, marks: DiagramMark[]): string | undefined {
   const markCount = marks.filter((mark) => mark.zone === zone).length;
-  if (markCount === 0) {
-    return undefined;
-  }
-  return markCount === 1 ? '1 mark' : `${markCount} marks`;
+  return markCount === 0 ? undefined : formatCount(markCount, 'mark');
 }
 
 /** For example "Bonnet" or "Bonnet, 2 marks". */

@@ -1,5 +1,11 @@
 import { type ExportOptions, getOmittedReason } from '../../domain/exportOptions';
-import { findTimestamp, getPhotoSet, getPhotoSetName } from '../../domain/rentalRecord';
+import { NO_LOCATION } from '../../domain/photoLocation';
+import {
+  findDamageMark,
+  findTimestamp,
+  getPhotoSet,
+  getPhotoSetName,
+} from '../../domain/rentalRecord';
 import type { Instant, Photo, PhotoSet, RentalRecord } from '../../domain/types';
 import { FORMAT_VERSION, type Manifest, manifestSchema } from './manifestSchema';
 import { getOriginalPaths } from './originalPaths';
@@ -10,8 +16,6 @@ export interface ManifestInput {
   unreadablePhotoIds: string[];
   exportedAt: Instant;
 }
-
-const NO_LOCATION = { lat: null, lon: null, accuracyM: null };
 
 function toPhotoSetEntry(record: RentalRecord, photoSet: PhotoSet) {
   return {
@@ -25,7 +29,7 @@ function toPhotoSetEntry(record: RentalRecord, photoSet: PhotoSet) {
 function toPhotoEntry(input: ManifestInput, photo: Photo, originalPath: string | undefined) {
   const { record, options, unreadablePhotoIds } = input;
   const photoSet = getPhotoSet(record, photo.photoSetId);
-  const mark = record.damageMarks.find(({ id }) => id === photo.damageMarkId);
+  const mark = findDamageMark(record, photo.damageMarkId);
   const omittedReason = getOmittedReason(photo, options, unreadablePhotoIds);
   return {
     ...photo,

@@ -1,5 +1,5 @@
 import { PHOTO_EXTENSIONS } from '../../domain/photoExtensions';
-import { getSetPhotos, isAddendum } from '../../domain/rentalRecord';
+import { findDamageMark, getSetPhotos, isAddendum } from '../../domain/rentalRecord';
 import { SLOT_KEYS } from '../../domain/slots';
 import type { Photo, PhotoSet, RentalRecord } from '../../domain/types';
 import { ORIGINALS_DIRECTORY } from './packageLayout';
@@ -7,7 +7,7 @@ import { ORIGINALS_DIRECTORY } from './packageLayout';
 const MIN_NUMBER_WIDTH = 2;
 
 function getSubjectName(record: RentalRecord, photo: Photo): string {
-  const mark = record.damageMarks.find(({ id }) => id === photo.damageMarkId);
+  const mark = findDamageMark(record, photo.damageMarkId);
   return mark ? `damage_${mark.number}-${mark.zone}` : photo.slotKey;
 }
 

@@ -1,12 +1,13 @@
 import { formatCoordinates } from '../../domain/format';
 import type { Size } from '../../domain/photoGeometry';
+import { hasCoordinates } from '../../domain/photoLocation';
 import { getPhotoSet, isDeleted } from '../../domain/rentalRecord';
 import type { Photo } from '../../domain/types';
 import { getPhotoAnchor, type ReportContext } from '../context';
 import { stackBoxes } from '../layout/boxes';
 import { createText } from '../layout/textBoxes';
 import type { Block, Box } from '../layout/types';
-import { describeMissingLocation, hasLocation, isPictured } from '../reportModel';
+import { describeMissingLocation, hasPicture } from '../reportModel';
 import { describeTimestamp } from '../reportText';
 import { COLUMN_GAP, CONTENT_WIDTH, TEXT_STYLES } from '../theme';
 import { addNoteBar, createNoteBlocks, NOTE_INDENT } from './noteBlocks';
@@ -25,7 +26,9 @@ function createEvidenceFacts(context: ReportContext, photo: Photo, width: number
       createText(fonts, label, TEXT_STYLES.caption),
       createText(fonts, value, TEXT_STYLES.body, width),
     ]);
-  const position = hasLocation(photo) ? formatCoordinates(photo) : describeMissingLocation(model);
+  const position = hasCoordinates(photo)
+    ? formatCoordinates(photo)
+    : describeMissingLocation(model);
   const photoSet = getPhotoSet(model.record, photo.photoSetId);
   return stackBoxes(
     [
@@ -65,7 +68,7 @@ export function createLargePhoto(context: ReportContext, title: string, photo: P
     imageKeys: listImageKeys(context, [photo]),
     draw(canvas, x, y, height) {
       const bounds = { width: fullSize.width, height };
-      const size = isPictured(context.model, photo)
+      const size = hasPicture(context.model, photo)
         ? measurePicture(context, photo, bounds)
         : bounds;
       drawPicture(context, canvas, photo, { ...size, x, y });

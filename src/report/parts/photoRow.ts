@@ -4,7 +4,7 @@ import { getPhotoAnchor, type ReportContext } from '../context';
 import { placeBoxes } from '../layout/boxes';
 import { createText } from '../layout/textBoxes';
 import type { Block, Canvas, Frame } from '../layout/types';
-import { isPictured } from '../reportModel';
+import { hasPicture } from '../reportModel';
 import { NOT_CAPTURED } from '../reportText';
 import { COLORS, COLUMN_GAP, COLUMN_WIDTH, TEXT_STYLES } from '../theme';
 import { createNoteBlocks, NOTE_INDENT } from './noteBlocks';
@@ -45,7 +45,7 @@ function drawCell(context: ReportContext, canvas: Canvas, cell: RowCell, size: S
 function createPictureStrip(context: ReportContext, cells: RowCell[]): Block {
   const photos = cells.filter(isPhoto);
   const heights = photos.map((photo) => measurePicture(context, photo, MAX_PICTURE_SIZE).height);
-  const picturedPhoto = photos.find((photo) => isPictured(context.model, photo));
+  const picturedPhoto = photos.find((photo) => hasPicture(context.model, photo));
   return {
     height: Math.max(MIN_PICTURE_HEIGHT, ...heights),
     minHeight: MIN_PICTURE_HEIGHT,
@@ -57,7 +57,7 @@ function createPictureStrip(context: ReportContext, cells: RowCell[]): Block {
       const bounds = { width: COLUMN_WIDTH, height };
       cells.forEach((cell, index) => {
         // A placeholder takes the size of the picture beside it.
-        const sizedPhoto = isPhoto(cell) && isPictured(context.model, cell) ? cell : picturedPhoto;
+        const sizedPhoto = isPhoto(cell) && hasPicture(context.model, cell) ? cell : picturedPhoto;
         const size = sizedPhoto ? measurePicture(context, sizedPhoto, bounds) : bounds;
         drawCell(context, canvas, cell, size, { ...bounds, x: x + getColumnX(index), y });
       });

@@ -3,7 +3,7 @@ import type { Photo } from '../../domain/types';
 import type { ReportContext } from '../context';
 import { createTextLines } from '../layout/textBoxes';
 import type { Box, Canvas, Frame } from '../layout/types';
-import { describeAbsence, isPictured } from '../reportModel';
+import { describeAbsence, hasPicture } from '../reportModel';
 import type { FontSet } from '../text/fontSet';
 import { COLORS, TEXT_STYLES } from '../theme';
 
@@ -36,14 +36,14 @@ export function createPlaceholder(fonts: FontSet, label: string, { width, height
 
 /** The size at which `photo` fits `bounds`. Without a picture it takes only a low placeholder. */
 export function measurePicture({ model }: ReportContext, photo: Photo, bounds: Size): Size {
-  return isPictured(model, photo)
+  return hasPicture(model, photo)
     ? fitSize(getUprightSize(photo), bounds)
     : { width: bounds.width, height: Math.min(bounds.height, PLACEHOLDER_HEIGHT) };
 }
 
 /** The images that `drawPicture` needs for `photos`. */
 export function listImageKeys({ model }: ReportContext, photos: Photo[]): string[] {
-  return photos.filter((photo) => isPictured(model, photo)).map(({ id }) => id);
+  return photos.filter((photo) => hasPicture(model, photo)).map(({ id }) => id);
 }
 
 /** Fits `image` to the top left of `frame`, with a hairline that shows the edge of a white one. */

@@ -1,4 +1,5 @@
 import type { DamageMarkDetail } from '../../domain/damageMarks';
+import { describeDamageMark } from '../../domain/labels';
 import { ZONES } from '../../domain/zones';
 import { getMarkAnchor, type ReportContext } from '../context';
 import { joinBoxes } from '../layout/boxes';
@@ -34,7 +35,7 @@ function createMarkBlocks(
   mark: DamageMarkDetail,
   layout: DamageLayout,
 ): Block[] {
-  const title = `Damage ${mark.number} · ${ZONES[mark.zone].label}`;
+  const title = describeDamageMark(mark);
   const { pickup: pickupPhotos, return: returnPhotos, addendum: addendumPhotos } = mark.photos;
   const pairs = pickupPhotos.flatMap((pickupPhoto, index) => {
     const returnPhoto = returnPhotos[index];

@@ -1,5 +1,6 @@
 import { formatCoordinates, joinLabels } from '../../domain/format';
 import { describePhotoSet, describePhotoSubject } from '../../domain/labels';
+import { hasCoordinates } from '../../domain/photoLocation';
 import type { Photo, PhotoSet } from '../../domain/types';
 import { getHashAnchor, getPhotoAnchor, type ReportContext } from '../context';
 import { createPanel, placeBoxes, stackBoxes } from '../layout/boxes';
@@ -7,7 +8,7 @@ import { createPageReference, createText } from '../layout/textBoxes';
 import type { Block, Box } from '../layout/types';
 import { createContinuationHeader, toRowTitle, type Section } from '../parts/headings';
 import { createDetailedCell, createTableRow, createTextCell } from '../parts/table';
-import { describeAbsence, hasLocation } from '../reportModel';
+import { describeAbsence } from '../reportModel';
 import { describeFinish, describeTimestamp, describeSignature } from '../reportText';
 import type { TextStyle } from '../text/types';
 import { COLORS, CONTENT_WIDTH, TEXT_STYLES } from '../theme';
@@ -15,6 +16,7 @@ import { COLORS, CONTENT_WIDTH, TEXT_STYLES } from '../theme';
 const INTRODUCTION =
   'Each SHA-256 fingerprint refers to the original file, not to the smaller copy printed in this ' +
   'report. Any change to a file gives a different fingerprint.';
+const LOCATION_OMISSION = 'Original not in the ZIP: it holds a location';
 
 const COLUMN_XS = [0, 116, 393, 486];
 const ROW_PADDING = 1.75;
@@ -43,12 +45,13 @@ function createSetPanel({ model, fonts }: ReportContext, photoSet: PhotoSet): Bo
   return createPanel(content, SET_PANEL, CONTENT_WIDTH);
 }
 
-function createPhotoRow({ model, fonts }: ReportContext, photo: Photo): Block {
+function createFingerprintRow({ model, fonts }: ReportContext, photo: Photo): Block {
   const remarks = joinLabels(
     photo.source === 'imported' && 'Imported',
     describeAbsence(model, photo),
+    model.locationOmittedPhotoIds?.includes(photo.id) && LOCATION_OMISSION,
   );
-  const position = hasLocation(photo) ? formatCoordinates(photo) : '';
+  const position = hasCoordinates(photo) ? formatCoordinates(photo) : '';
   const reference = createPageReference(
     fonts,
     getPhotoAnchor(photo.id),
@@ -79,7 +82,10 @@ export function createFingerprintsSection(context: ReportContext, photos: Photo[
     const continuationHeader = createContinuationHeader(context.fonts, title);
     return [
       toRowTitle(createSetPanel(context, photoSet)),
-      ...setPhotos.map((photo) => ({ ...createPhotoRow(context, photo), continuationHeader })),
+      ...setPhotos.map((photo) => ({
+        ...createFingerprintRow(context, photo),
+        continuationHeader,
+      })),
     ];
   });
   return { title: 'Fingerprints', introduction: INTRODUCTION, blocks };

@@ -1,6 +1,7 @@
 import { formatCoordinates, formatCount } from '../../domain/format';
 import { describePhotoSet } from '../../domain/labels';
 import { fitSize } from '../../domain/photoGeometry';
+import { hasCoordinates, type LocatedPhoto } from '../../domain/photoLocation';
 import { getSetPhotos } from '../../domain/rentalRecord';
 import type { PhotoSet } from '../../domain/types';
 import { MAP_IMAGE_KEY, type ReportContext } from '../context';
@@ -9,12 +10,7 @@ import type { Block } from '../layout/types';
 import type { Section } from '../parts/headings';
 import { drawImage } from '../parts/picture';
 import { createTableRow, createTextCell } from '../parts/table';
-import {
-  describeMissingLocation,
-  findLocatedPhoto,
-  hasLocation,
-  type LocatedPhoto,
-} from '../reportModel';
+import { describeMissingLocation, findLocatedPhoto } from '../reportModel';
 import { CONTENT_WIDTH, TEXT_STYLES } from '../theme';
 
 const MAP_CAPTION = 'P is a pickup photo and R is a return photo. © Mapbox © OpenStreetMap';
@@ -54,7 +50,7 @@ function createSetRow({ model, fonts }: ReportContext, photoSet: PhotoSet): Bloc
     return [];
   }
   const photo = findLocatedPhoto(photos);
-  const coverage = `${formatCount(photos.filter(hasLocation).length, 'photo')} with a position`;
+  const coverage = `${formatCount(photos.filter(hasCoordinates).length, 'photo')} with a position`;
   const position = photo ? formatCoordinates(photo) : describeMissingLocation(model);
   return [
     createTableRow(COLUMN_XS, [
@@ -72,7 +68,7 @@ function createSetRow({ model, fonts }: ReportContext, photoSet: PhotoSet): Bloc
 export function createLocationSection(context: ReportContext): Section {
   const { model, fonts } = context;
   const title = 'Location';
-  if (!model.record.photos.some(hasLocation)) {
+  if (!model.record.photos.some(hasCoordinates)) {
     const text = createText(fonts, describeMissingLocation(model), TEXT_STYLES.body);
     return { title, blocks: [{ ...text, marginTop: 6 }] };
   }

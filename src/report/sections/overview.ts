@@ -1,4 +1,4 @@
-import type { DamageMarkDetail, MarkOrigin } from '../../domain/damageMarks';
+import { type DamageMarkDetail, MARK_ORIGIN_LABELS, MARK_ORIGINS } from '../../domain/damageMarks';
 import type { ZoneKey } from '../../domain/zones';
 import type { ReportContext } from '../context';
 import { joinBoxes, placeBoxes } from '../layout/boxes';
@@ -18,19 +18,13 @@ export interface Overview {
   emptyText: string;
 }
 
-const LEGEND_LABELS: [MarkOrigin, string][] = [
-  ['pickup', 'Marked at pickup'],
-  ['return', 'Marked at return'],
-  ['addendum', 'Added later'],
-];
-
 const HEADING_HEIGHT = 26;
 
 /** Each shape in use, with the number of its marks. */
 function createLegend(fonts: FontSet, marks: DamageMarkDetail[]): Box {
-  const entries = LEGEND_LABELS.map(([origin, label]) => {
+  const entries = MARK_ORIGINS.map((origin) => {
     const count = marks.filter((mark) => mark.origin === origin).length;
-    const text = createText(fonts, `${label}: ${count}`, TEXT_STYLES.small);
+    const text = createText(fonts, `${MARK_ORIGIN_LABELS[origin]}: ${count}`, TEXT_STYLES.small);
     return count > 0 && joinBoxes([createMarkBadge(fonts, { origin }, 4.5), text], 3);
   });
   return joinBoxes(entries, 10);

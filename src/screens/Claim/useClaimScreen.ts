@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useExportRun } from '../../components/export';
 import { createClaimMessage } from '../../domain/claimMessages';
 import { getClaimPhotos } from '../../domain/claimPhotos';
+import { hasOriginal } from '../../domain/rentalRecord';
 import type { RentalRecord } from '../../domain/types';
 import type { ZoneKey } from '../../domain/zones';
 import { useExportClaimMutation } from '../../redux/endpoints/exports';
@@ -30,7 +31,7 @@ export function useClaimScreen(record: RentalRecord, initialZone: ZoneKey | unde
   return {
     zone,
     isChoosingZone,
-    photos: zone ? getClaimPhotos(record, zone).filter(({ filePath }) => filePath !== null) : [],
+    photos: zone ? getClaimPhotos(record, zone).filter(hasOriginal) : [],
     message,
     hasUnsharedEdits: Object.values(editedMessages).some((text) => !sharedMessages.includes(text)),
     run,

@@ -1,6 +1,7 @@
 import { getClaimPhotos } from '../../domain/claimPhotos';
 import { AppError } from '../../domain/errors/AppError';
 import type { ExportOptions } from '../../domain/exportOptions';
+import { hasOriginal } from '../../domain/rentalRecord';
 import type { ZoneKey } from '../../domain/zones';
 import type { ServiceContext } from '../context';
 import type { ExportControls, ExportResult } from './exportJob';
@@ -26,7 +27,7 @@ export async function exportClaim(
   { rentalId, zone, ...controls }: ExportClaimInput,
 ): Promise<ExportResult> {
   const record = await readExportRecord(context, rentalId, CLAIM_OPTIONS);
-  const photos = getClaimPhotos(record, zone).filter(({ filePath }) => filePath !== null);
+  const photos = getClaimPhotos(record, zone).filter(hasOriginal);
   if (photos.length === 0) {
     throw new AppError('exportHasNoPhotos', `Rental ${rentalId} has no photo of zone ${zone}`);
   }

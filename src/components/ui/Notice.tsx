@@ -65,6 +65,8 @@ const styles = StyleSheet.create({
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: spacing.md },
   action: {
+    // Yoga ignores the `flexBasis` of a row's only flexible child, so the row would never wrap.
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     alignItems: 'flex-end',

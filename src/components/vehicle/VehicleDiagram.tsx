@@ -108,6 +108,8 @@ const styles = StyleSheet.create({
   bounds: {
     width: '100%',
     flexShrink: 1,
+    // When the height shrinks, Yoga narrows the box to keep `aspectRatio`.
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,7 +1,7 @@
 import { subMinutes } from 'date-fns';
 
 import { GUIDED_SLOT_KEYS } from '../../src/domain/slots';
-import { buyProduct } from '../../src/services/purchases/storeActions';
+import { buyProduct } from '../../src/services/purchases/buyProduct';
 import { unlockRental } from '../../src/services/purchases/unlockRental';
 import { SIMULATED_COORDINATES } from '../shared/deviceStandIns';
 import { type SampleDevice, SampleRecorder } from './SampleRecorder';

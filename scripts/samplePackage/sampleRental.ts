@@ -16,7 +16,7 @@ import { openServices } from '../../src/services/openServices';
 import { importPhoto } from '../../src/services/photos/importPhoto';
 import { savePhoto } from '../../src/services/photos/savePhoto';
 import { updatePhotoNote } from '../../src/services/photos/updatePhotoNote';
-import { buyProduct } from '../../src/services/purchases/storeActions';
+import { buyProduct } from '../../src/services/purchases/buyProduct';
 import { unlockRental } from '../../src/services/purchases/unlockRental';
 import { createRental } from '../../src/services/rentals/createRental';
 import { finishPhotoSet } from '../../src/services/stages/finishPhotoSet';

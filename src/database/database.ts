@@ -52,6 +52,7 @@ export async function openDatabase(
     await applyMigrations(connection, migrations, version);
     return createDatabase(connection);
   } catch (error) {
+    // A failure to close must not replace the cause.
     await connection?.close().catch(() => undefined);
     throw error instanceof AppError
       ? error

@@ -47,3 +47,8 @@ export async function unlockAllRentalRows(tx: Transaction): Promise<string[]> {
     .returning({ id: rentals.id });
   return rows.map(({ id }) => id);
 }
+
+export async function hasLifetimeAccess(tx: Transaction): Promise<boolean> {
+  const row = await tx.select({ lifetime: entitlement.lifetime }).from(entitlement).get();
+  return row?.lifetime === true;
+}

@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
 import type { Export } from '../domain/types';
 import type { Transaction } from './database';
+import { getInsertionOrder } from './insertionOrder';
 import { rentalExports } from './schema';
 
 export async function insertExport(tx: Transaction, rentalExport: Export): Promise<void> {
@@ -10,6 +11,15 @@ export async function insertExport(tx: Transaction, rentalExport: Export): Promi
 
 export function findExport(tx: Transaction, exportId: string): Promise<Export | undefined> {
   return tx.select().from(rentalExports).where(eq(rentalExports.id, exportId)).get();
+}
+
+/** Newest first. */
+export async function listRentalExports(tx: Transaction, rentalId: string): Promise<Export[]> {
+  return tx
+    .select()
+    .from(rentalExports)
+    .where(eq(rentalExports.rentalId, rentalId))
+    .orderBy(desc(getInsertionOrder(rentalExports)));
 }
 
 /** The full packages of every rental. */

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { AppError } from '../domain/errors/AppError';
 import type { Rental } from '../domain/types';
 import type { Transaction } from './database';
-import { entitlement, rentals } from './schema';
+import { rentals } from './schema';
 
 export function findRental(tx: Transaction, rentalId: string): Promise<Rental | undefined> {
   return tx.select().from(rentals).where(eq(rentals.id, rentalId)).get();
@@ -28,9 +28,4 @@ export async function updateRentalRow(
 /** The foreign keys cascade to every row of the rental. */
 export async function deleteRentalRow(tx: Transaction, rentalId: string): Promise<void> {
   await tx.delete(rentals).where(eq(rentals.id, rentalId));
-}
-
-export async function hasLifetimeAccess(tx: Transaction): Promise<boolean> {
-  const row = await tx.select({ lifetime: entitlement.lifetime }).from(entitlement).get();
-  return row?.lifetime === true;
 }

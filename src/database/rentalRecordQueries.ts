@@ -1,23 +1,23 @@
-import { desc, eq, inArray } from 'drizzle-orm';
 import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { getReplacedPhotos } from '../domain/replacement';
 import type { RentalRecord } from '../domain/types';
 import { listDamageMarks } from './damageMarkQueries';
 import type { Transaction } from './database';
-import { getInsertionOrder } from './insertionOrder';
+import { listRentalExports } from './exportQueries';
 import { listRentalPhotos } from './photoQueries';
+import { listPhotoSets } from './photoSetQueries';
 import { getRental } from './rentalQueries';
 import * as schema from './schema';
-import { getStages, listPhotoSets, selectStageIds } from './stageQueries';
+import { getStages } from './stageQueries';
 import { listTimelineEvents } from './timelineQueries';
+import { listTimestamps } from './timestampQueries';
 
 /** Keeps a statement far below SQLite's limit of 32,766 parameters. */
 const INSERT_BATCH_SIZE = 100;
 
 /** Throws `rentalNotFound` if the rental does not exist. */
 export async function readRentalRecord(tx: Transaction, rentalId: string): Promise<RentalRecord> {
-  const { rentalExports, timestamps } = schema;
   const rental = await getRental(tx, rentalId);
   const photos = await listRentalPhotos(tx, rentalId);
   return {
@@ -27,17 +27,9 @@ export async function readRentalRecord(tx: Transaction, rentalId: string): Promi
     photos: photos.filter(({ replacedAt }) => replacedAt === null),
     replacedPhotos: getReplacedPhotos(photos),
     damageMarks: await listDamageMarks(tx, rentalId),
-    timestamps: await tx
-      .select()
-      .from(timestamps)
-      .where(inArray(timestamps.stageId, selectStageIds(tx, rentalId)))
-      .orderBy(getInsertionOrder(timestamps)),
+    timestamps: await listTimestamps(tx, rentalId),
     events: await listTimelineEvents(tx, rentalId),
-    exports: await tx
-      .select()
-      .from(rentalExports)
-      .where(eq(rentalExports.rentalId, rentalId))
-      .orderBy(desc(getInsertionOrder(rentalExports))),
+    exports: await listRentalExports(tx, rentalId),
   };
 }
 

@@ -19,6 +19,7 @@ export async function runTransaction<Result>(
     await connection.execute('COMMIT');
     return result;
   } catch (error) {
+    // This fails if SQLite has already rolled back.
     await connection.execute('ROLLBACK').catch(() => undefined);
     // Drizzle's wrapper hides the error's code and quotes the renter's text as parameters.
     const cause = error instanceof DrizzleQueryError ? error.cause : error;

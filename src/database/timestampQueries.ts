@@ -1,9 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
 import type { PhotoSet, Timestamp } from '../domain/types';
 import type { Transaction } from './database';
 import { getInsertionOrder } from './insertionOrder';
 import { photoSets, stages, timestamps } from './schema';
+import { selectStageIds } from './stageQueries';
 
 export interface TimestampTarget {
   rentalId: string;
@@ -25,6 +26,15 @@ export function findTimestampTarget(
     .get();
 }
 
+/** Oldest first. */
+export async function listTimestamps(tx: Transaction, rentalId: string): Promise<Timestamp[]> {
+  return tx
+    .select()
+    .from(timestamps)
+    .where(inArray(timestamps.stageId, selectStageIds(tx, rentalId)))
+    .orderBy(getInsertionOrder(timestamps));
+}
+
 /** The sets whose timestamp is pending, oldest first. */
 export async function listPendingPhotoSetIds(tx: Transaction): Promise<string[]> {
   const rows = await tx
@@ -41,4 +51,8 @@ export async function updateTimestampRow(
   changes: Partial<Timestamp>,
 ): Promise<void> {
   await tx.update(timestamps).set(changes).where(eq(timestamps.id, timestampId));
+}
+
+export async function insertTimestamp(tx: Transaction, timestamp: Timestamp): Promise<void> {
+  await tx.insert(timestamps).values(timestamp);
 }

@@ -1,5 +1,5 @@
 import type { MarkOrigin } from '../domain/damageMarks';
-import type { DiagramRole } from '../domain/vehicleGeometry';
+import type { DiagramRole } from '../domain/vehicleDiagram';
 import { useTheme } from './theme';
 
 export interface DiagramColors {

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { AppError } from './errors/AppError';
 import { formatNumber } from './format';
 import { MAX_NOTE_LENGTH } from './limits';
 
@@ -27,16 +26,3 @@ export function defineNullableText(maxLength: number) {
 }
 
 export const noteSchema = defineNullableText(MAX_NOTE_LENGTH);
-
-/** Parses a service's input. The failure names each invalid field but none of the renter's text. */
-export function parseInput<Schema extends z.ZodType>(
-  schema: Schema,
-  input: unknown,
-  errorCode: 'invalidInput' | 'noteTooLong' = 'invalidInput',
-): z.output<Schema> {
-  const result = schema.safeParse(input);
-  if (!result.success) {
-    throw new AppError(errorCode, z.prettifyError(result.error));
-  }
-  return result.data;
-}

@@ -14,7 +14,7 @@ export function isConsumable(productId: ProductId): boolean {
 }
 
 /** Null unless the transaction is paid, verified, not refunded and for one of our products. */
-export function toPaidTransaction(transaction: NativeTransaction): StoreTransaction | null {
+function toPaidTransaction(transaction: NativeTransaction): StoreTransaction | null {
   const productId = PRODUCT_IDS.find((id) => STORE_PRODUCT_IDS[id] === transaction.storeProductId);
   return productId && transaction.state === 'purchased'
     ? { transactionId: transaction.transactionId, productId }

@@ -6,7 +6,7 @@ import type { ServiceContext } from '../services/context';
 /** The endpoint files inject their endpoints into this API. */
 export const api = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
-  tagTypes: ['Rental', 'RentalList', 'Entitlement', 'Settings'],
+  tagTypes: ['Rental', 'RentalList', 'PhotoFile', 'Entitlement', 'Settings'],
   endpoints: () => ({}),
 });
 
@@ -16,6 +16,11 @@ export const ENTITLEMENT_TAGS = ['Entitlement', 'Rental', 'RentalList'] as const
 /** The tags to invalidate after any change to the rental with `rentalId`. */
 export function getRentalTags(rentalId: string) {
   return [{ type: 'Rental', id: rentalId }, 'RentalList'] as const;
+}
+
+/** The `invalidatesTags` of a mutation that changes the rental named by its input. */
+export function getInputRentalTags(_result: unknown, _error: unknown, input: { rentalId: string }) {
+  return getRentalTags(input.rentalId);
 }
 
 /** Adapts a service function to `queryFn`. The store's extra argument is the service context. */

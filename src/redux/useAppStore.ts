@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { type Failure, toFailure } from '../domain/errors/AppError';
 import type { ServicePlatform } from '../platform/ServicePlatform';
 import { openServices } from '../services/openServices';
-import { startPurchaseDelivery } from '../services/purchases/purchaseDelivery';
+import { startPurchaseDelivery } from '../services/purchases/startPurchaseDelivery';
 import { startTimestampRetries } from '../services/timestamps/startTimestampRetries';
 import { api, ENTITLEMENT_TAGS, getRentalTags } from './api';
 import { type AppStore, createStore } from './store';

@@ -18,6 +18,12 @@ export interface ServiceContext {
   photoQueue: LimitFunction;
   resizeQueue: LimitFunction;
   timestampQueue: LimitFunction;
+  timestampRequests: {
+    /** The sets whose request is waiting or in flight. */
+    photoSetIds: Set<string>;
+    /** When the previous exchange with the authority ended, in epoch milliseconds. */
+    lastExchangeAtMs: number;
+  };
   /** The derived images being built, by absolute path, so that concurrent callers share a build. */
   derivedImageBuilds: Map<string, Promise<string | null>>;
 }
@@ -34,6 +40,7 @@ export function createServiceContext(
     photoQueue: pLimit(1),
     resizeQueue: pLimit(MAX_CONCURRENT_RESIZES),
     timestampQueue: pLimit(1),
+    timestampRequests: { photoSetIds: new Set(), lastExchangeAtMs: -Infinity },
     derivedImageBuilds: new Map(),
   };
 }

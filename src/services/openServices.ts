@@ -10,6 +10,7 @@ import { recoverPendingSaves } from './photos/recoverPendingSaves';
 async function recoverStorage(context: ServiceContext): Promise<void> {
   // Deletions come first, as they free the space that a pending save may need.
   await completeDeletions(context, await context.database.read(listPendingDeletions));
+  // Leftover temporary files must not keep a pending save from completing.
   await context.platform.files.remove(getTemporaryRoot(context)).catch(() => undefined);
   await recoverPendingSaves(context);
 }

@@ -2,7 +2,6 @@ import type { StoredPath } from '../database/pendingTypes';
 import { PHOTO_EXTENSIONS } from '../domain/photoExtensions';
 import type { PhotoMimeType } from '../domain/types';
 import type { ServiceContext } from './context';
-import { createId } from './createId';
 
 export const DERIVED_IMAGE_SIZES = ['thumbnail', 'rendition', 'large'] as const;
 export type DerivedImageSize = (typeof DERIVED_IMAGE_SIZES)[number];
@@ -57,22 +56,6 @@ export function getTemporaryRoot(context: ServiceContext): string {
   return `${context.platform.files.cacheDirectory}/temporary`;
 }
 
-/** Calls `work` with the absolute path of a new, empty directory, and removes it afterwards. */
-export async function withTemporaryDirectory<Result>(
-  context: ServiceContext,
-  work: (directory: string) => Promise<Result>,
-): Promise<Result> {
-  const { files } = context.platform;
-  const directory = `${getTemporaryRoot(context)}/${createId()}`;
-  await files.makeDirectory(directory);
-  try {
-    return await work(directory);
-  } finally {
-    // The next launch removes what is left, so a failure here must not hide the result.
-    await files.remove(directory).catch(() => undefined);
-  }
-}
-
 function getRootDirectories({ platform: { files } }: ServiceContext) {
   return { evidence: files.evidenceDirectory, cache: files.cacheDirectory };
 }
@@ -90,4 +73,8 @@ export function toStoredPath(context: ServiceContext, absolutePath: string): Sto
 
 export function resolveStoredPath(context: ServiceContext, { root, path }: StoredPath): string {
   return root === 'absolute' ? path : `${getRootDirectories(context)[root]}/${path}`;
+}
+
+export function toEvidencePath(relativePath: string): StoredPath {
+  return { root: 'evidence', path: relativePath };
 }

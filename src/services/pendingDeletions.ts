@@ -8,10 +8,6 @@ import type { StoredPath } from '../database/pendingTypes';
 import type { ServiceContext } from './context';
 import { resolveStoredPath } from './paths';
 
-export function toEvidencePath(relativePath: string): StoredPath {
-  return { root: 'evidence', path: relativePath };
-}
-
 /** A stale record can name a path that a restore has since reused, so rows always win. */
 async function removeUnlessReferenced(
   context: ServiceContext,

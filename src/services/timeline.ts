@@ -1,21 +1,9 @@
 import type { Transaction } from '../database/database';
 import { insertTimelineEvent } from '../database/timelineQueries';
-import type { Instant, TimelineEvent, TimelineEventType } from '../domain/types';
+import type { TimelineEventType } from '../domain/types';
 import type { ServiceContext } from './context';
 import { createId } from './createId';
-
-/** An instant with the device's offset at that instant. */
-export interface DeviceTime {
-  at: Instant;
-  utcOffsetMinutes: number;
-}
-
-export function getDeviceTime(
-  { platform: { clock } }: ServiceContext,
-  date = clock.now(),
-): DeviceTime {
-  return { at: date.toISOString(), utcOffsetMinutes: clock.getUtcOffsetMinutes(date) };
-}
+import { type DeviceTime, getDeviceTime } from './deviceTime';
 
 interface TimelineEventInput {
   rentalId: string;
@@ -25,18 +13,11 @@ interface TimelineEventInput {
   time?: DeviceTime;
 }
 
-export function createTimelineEvent(
-  context: ServiceContext,
-  { rentalId, type, detail = null, time = getDeviceTime(context) }: TimelineEventInput,
-): TimelineEvent {
-  return { id: createId(), rentalId, type, detail, ...time };
-}
-
 /** Inserts the event in the caller's transaction, so that it commits with the change it records. */
 export function recordTimelineEvent(
   context: ServiceContext,
   tx: Transaction,
-  input: TimelineEventInput,
+  { rentalId, type, detail = null, time = getDeviceTime(context) }: TimelineEventInput,
 ): Promise<void> {
-  return insertTimelineEvent(tx, createTimelineEvent(context, input));
+  return insertTimelineEvent(tx, { id: createId(), rentalId, type, detail, ...time });
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { buyProduct } from '../../src/services/purchases/buyProduct';
 import { getEntitlement } from '../../src/services/purchases/getEntitlement';
-import { buyProduct } from '../../src/services/purchases/storeActions';
 import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
 import {
   openExport,

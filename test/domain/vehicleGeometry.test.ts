@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
-import { DIAGRAM_SIZE, getMarkPositions, ZONE_SHAPES } from '../../src/domain/vehicleGeometry';
+import { DIAGRAM_SIZE } from '../../src/domain/vehicleDiagram';
+import { getMarkPositions } from '../../src/domain/vehicleMarks';
+import { ZONE_SHAPES } from '../../src/domain/vehicleZoneShapes';
 import { ZONE_KEYS } from '../../src/domain/zones';
 
 const DIAGRAM_AREA = { x: 0, y: 0, ...DIAGRAM_SIZE };

@@ -3,8 +3,11 @@ import { cpSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs
 import { createNodePlatform } from '../../dev/node/createNodePlatform';
 import { insertPendingDeletions } from '../../src/database/pendingDeletionQueries';
 import { closeServices, openServices } from '../../src/services/openServices';
-import { getRelativeRentalDirectory, getTemporaryRoot } from '../../src/services/paths';
-import { toEvidencePath } from '../../src/services/pendingDeletions';
+import {
+  getRelativeRentalDirectory,
+  getTemporaryRoot,
+  toEvidencePath,
+} from '../../src/services/paths';
 import { deletePhoto } from '../../src/services/photos/deletePhoto';
 import { savePhoto } from '../../src/services/photos/savePhoto';
 import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';

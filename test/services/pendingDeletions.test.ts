@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 
-import { toEvidencePath, writeFilesThenCommit } from '../../src/services/pendingDeletions';
+import { toEvidencePath } from '../../src/services/paths';
+import { writeFilesThenCommit } from '../../src/services/pendingDeletions';
 import { createTestServices } from '../support/createTestServices';
 
 async function createFileCommit() {

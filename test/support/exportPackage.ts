@@ -6,7 +6,7 @@ import type { Manifest } from '../../src/evidence/package/manifestSchema';
 import type { ServiceContext } from '../../src/services/context';
 import { getExportPaths } from '../../src/services/exports/exportFiles';
 import { exportRental } from '../../src/services/exports/exportRental';
-import { buyProduct } from '../../src/services/purchases/storeActions';
+import { buyProduct } from '../../src/services/purchases/buyProduct';
 import { unlockRental } from '../../src/services/purchases/unlockRental';
 import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
 

@@ -3,12 +3,9 @@ import { G, Line, Path } from 'react-native-svg';
 
 import { textVariants, useTheme } from '../../design-system';
 import { useDiagramColors } from '../../design-system/diagramColors';
-import {
-  DIAGRAM_LABELS,
-  DIAGRAM_PARTS,
-  type MarkPosition,
-  ZONE_SHAPES,
-} from '../../domain/vehicleGeometry';
+import { DIAGRAM_LABELS, DIAGRAM_PARTS } from '../../domain/vehicleDiagram';
+import type { MarkPosition } from '../../domain/vehicleMarks';
+import { ZONE_SHAPES } from '../../domain/vehicleZoneShapes';
 import type { ZoneKey } from '../../domain/zones';
 import { type DiagramOrientation, orientPoint } from './diagramOrientation';
 import { CenteredText, MarkSymbol } from './MarkSymbol';

@@ -3,7 +3,7 @@ import { Path, Text, type TextProps } from 'react-native-svg';
 
 import { useDiagramColors } from '../../design-system/diagramColors';
 import type { MarkOrigin } from '../../domain/damageMarks';
-import { getMarkFontSize, getMarkPath } from '../../domain/vehicleGeometry';
+import { getMarkFontSize, getMarkPath } from '../../domain/vehicleMarks';
 import type { Point } from '../../domain/vehiclePaths';
 
 /** From the middle of a capital letter to its baseline, as a share of the font size. */
@@ -14,9 +14,12 @@ const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
 type CenteredTextProps = TextProps & Point & { fontSize: number };
 
 /** Bold SVG text whose centre is at `x`, `y`. */
-export function CenteredText({ y, ...props }: CenteredTextProps) {
+export function CenteredText({ y, fill, ...props }: CenteredTextProps) {
   return (
     <Text
+      // Contrast checkers read `color`, not `fill`.
+      color={fill}
+      fill="currentColor"
       y={y + props.fontSize * BASELINE_OFFSET}
       textAnchor="middle"
       fontFamily={FONT_FAMILY}

@@ -3,8 +3,9 @@ import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
 import { fitSize } from '../../domain/photoGeometry';
-import { getMarkPositions, type MarkPosition, ZONE_SHAPES } from '../../domain/vehicleGeometry';
+import { getMarkPositions, type MarkPosition } from '../../domain/vehicleMarks';
 import type { Rectangle } from '../../domain/vehiclePaths';
+import { ZONE_SHAPES } from '../../domain/vehicleZoneShapes';
 import { ZONE_KEYS, type ZoneKey, ZONES } from '../../domain/zones';
 import { useMeasuredSize } from '../layout/useMeasuredSize';
 import { CarLayer, LabelLayer, MarkLayer, ZoneHighlight } from './DiagramLayers';

@@ -1,5 +1,5 @@
 import type { Size } from '../../domain/photoGeometry';
-import { DIAGRAM_SIZE } from '../../domain/vehicleGeometry';
+import { DIAGRAM_SIZE } from '../../domain/vehicleDiagram';
 import type { Point, Rectangle } from '../../domain/vehiclePaths';
 
 /** `vertical` has the car's nose up. `horizontal` is a quarter turn, with the nose to the left. */

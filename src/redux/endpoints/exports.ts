@@ -2,30 +2,21 @@ import { exportClaim, type ExportClaimInput } from '../../services/exports/expor
 import type { ExportFileType } from '../../services/exports/exportFiles';
 import type { ExportResult } from '../../services/exports/exportJob';
 import { exportRental, type ExportRentalInput } from '../../services/exports/exportRental';
-import {
-  getCachedExportFiles,
-  shareExport,
-  type ShareExportInput,
-  shareMessage,
-} from '../../services/exports/shareExport';
-import { api, callService, getRentalTags } from '../api';
+import { getCachedExportFiles } from '../../services/exports/getCachedExportFiles';
+import { shareExport, type ShareExportInput } from '../../services/exports/shareExport';
+import { shareMessage } from '../../services/exports/shareMessage';
+import { api, callService, getInputRentalTags, getRentalTags } from '../api';
 
 // A mutation's argument is never stored, so an export's can hold its signal and progress callback.
-export const {
-  useExportRentalMutation,
-  useExportClaimMutation,
-  useShareExportMutation,
-  useShareMessageMutation,
-  useGetCachedExportFilesQuery,
-} = api.injectEndpoints({
+const exportsApi = api.injectEndpoints({
   endpoints: (build) => ({
     exportRental: build.mutation<ExportResult, ExportRentalInput>({
       queryFn: callService(exportRental),
-      invalidatesTags: (_result, _error, { rentalId }) => getRentalTags(rentalId),
+      invalidatesTags: getInputRentalTags,
     }),
     exportClaim: build.mutation<ExportResult, ExportClaimInput>({
       queryFn: callService(exportClaim),
-      invalidatesTags: (_result, _error, { rentalId }) => getRentalTags(rentalId),
+      invalidatesTags: getInputRentalTags,
     }),
     shareExport: build.mutation<void, ShareExportInput>({ queryFn: callService(shareExport) }),
     shareMessage: build.mutation<void, { title: string; message: string }>({
@@ -38,3 +29,11 @@ export const {
     }),
   }),
 });
+
+export const {
+  useExportRentalMutation,
+  useExportClaimMutation,
+  useShareExportMutation,
+  useShareMessageMutation,
+  useGetCachedExportFilesQuery,
+} = exportsApi;

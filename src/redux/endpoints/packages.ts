@@ -1,14 +1,10 @@
 import { checkPackage, type PackageCheck } from '../../services/packages/checkPackage';
-import { discardPackage, type PackageFile, pickPackage } from '../../services/packages/pickPackage';
+import { discardPackage } from '../../services/packages/discardPackage';
+import { type PackageFile, pickPackage } from '../../services/packages/pickPackage';
 import { restorePackage } from '../../services/packages/restorePackage';
 import { api, callService, getRentalTags } from '../api';
 
-export const {
-  usePickPackageMutation,
-  useCheckPackageMutation,
-  useRestorePackageMutation,
-  useDiscardPackageMutation,
-} = api.injectEndpoints({
+const packagesApi = api.injectEndpoints({
   endpoints: (build) => ({
     pickPackage: build.mutation<PackageFile | null, void>({ queryFn: callService(pickPackage) }),
     checkPackage: build.mutation<PackageCheck, PackageFile>({ queryFn: callService(checkPackage) }),
@@ -19,3 +15,10 @@ export const {
     discardPackage: build.mutation<void, PackageFile>({ queryFn: callService(discardPackage) }),
   }),
 });
+
+export const {
+  usePickPackageMutation,
+  useCheckPackageMutation,
+  useRestorePackageMutation,
+  useDiscardPackageMutation,
+} = packagesApi;

@@ -12,9 +12,9 @@ import {
 } from '../../services/photos/setDamageMarkListed';
 import { undoReplacement } from '../../services/photos/undoReplacement';
 import { updatePhotoNote, type UpdatePhotoNoteInput } from '../../services/photos/updatePhotoNote';
-import { api, callService, getRentalTags } from '../api';
+import { api, callService, getInputRentalTags, getRentalTags } from '../api';
 
-export const photosApi = api.enhanceEndpoints({ addTagTypes: ['PhotoFile'] }).injectEndpoints({
+const photosApi = api.injectEndpoints({
   endpoints: (build) => ({
     getPhotoUri: build.query<{ uri: string | null }, GetPhotoUriInput>({
       queryFn: callService(getPhotoUri),
@@ -22,18 +22,18 @@ export const photosApi = api.enhanceEndpoints({ addTagTypes: ['PhotoFile'] }).in
     }),
     savePhoto: build.mutation<Photo, SavePhotoInput>({
       queryFn: callService(savePhoto),
-      invalidatesTags: (_result, _error, { rentalId }) => getRentalTags(rentalId),
+      invalidatesTags: getInputRentalTags,
     }),
     importPhoto: build.mutation<Photo | null, PhotoDestination>({
       queryFn: callService(importPhoto),
-      invalidatesTags: (_result, _error, { rentalId }) => getRentalTags(rentalId),
+      invalidatesTags: getInputRentalTags,
     }),
     discardTemporaryPhoto: build.mutation<void, { temporaryPath: string }>({
       queryFn: callService(discardTemporaryPhoto),
     }),
     undoReplacement: build.mutation<void, PhotoReference>({
       queryFn: callService(undoReplacement),
-      invalidatesTags: (_result, _error, { rentalId }) => getRentalTags(rentalId),
+      invalidatesTags: getInputRentalTags,
     }),
     deletePhoto: build.mutation<void, PhotoReference>({
       queryFn: callService(deletePhoto),
@@ -44,11 +44,11 @@ export const photosApi = api.enhanceEndpoints({ addTagTypes: ['PhotoFile'] }).in
     }),
     updatePhotoNote: build.mutation<void, UpdatePhotoNoteInput>({
       queryFn: callService(updatePhotoNote),
-      invalidatesTags: (_result, _error, { rentalId }) => getRentalTags(rentalId),
+      invalidatesTags: getInputRentalTags,
     }),
     setDamageMarkListed: build.mutation<void, SetDamageMarkListedInput>({
       queryFn: callService(setDamageMarkListed),
-      invalidatesTags: (_result, _error, { rentalId }) => getRentalTags(rentalId),
+      invalidatesTags: getInputRentalTags,
     }),
   }),
 });

@@ -1,17 +1,13 @@
 import type { Entitlement, ProductId } from '../../domain/types';
 import type { StoreProduct } from '../../platform/billing';
+import { type BuyOutcome, buyProduct } from '../../services/purchases/buyProduct';
 import { getEntitlement } from '../../services/purchases/getEntitlement';
-import {
-  type BuyOutcome,
-  buyProduct,
-  listProducts,
-  restoreLifetime,
-  type RestoreOutcome,
-} from '../../services/purchases/storeActions';
+import { restoreLifetime, type RestoreOutcome } from '../../services/purchases/restoreLifetime';
+import { listProducts } from '../../services/purchases/listProducts';
 import { unlockRental } from '../../services/purchases/unlockRental';
 import { api, callService, ENTITLEMENT_TAGS } from '../api';
 
-const purchaseApi = api.injectEndpoints({
+const purchasesApi = api.injectEndpoints({
   endpoints: (build) => ({
     getEntitlement: build.query<Entitlement, void>({
       queryFn: callService(getEntitlement),
@@ -39,4 +35,4 @@ export const {
   useBuyProductMutation,
   useRestoreLifetimeMutation,
   useUnlockRentalMutation,
-} = purchaseApi;
+} = purchasesApi;

@@ -5,7 +5,7 @@ import { deleteRental } from '../../services/rentals/deleteRental';
 import { getRentalRecord } from '../../services/rentals/getRentalRecord';
 import { listRentals } from '../../services/rentals/listRentals';
 import { updateRental, type UpdateRentalInput } from '../../services/rentals/updateRental';
-import { api, callService, getRentalTags } from '../api';
+import { api, callService, getInputRentalTags } from '../api';
 
 export const rentalsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -15,7 +15,7 @@ export const rentalsApi = api.injectEndpoints({
     }),
     getRentalRecord: build.query<RentalRecord, string>({
       queryFn: callService(getRentalRecord),
-      providesTags: (_record, _error, rentalId) => [{ type: 'Rental', id: rentalId }],
+      providesTags: (_result, _error, rentalId) => [{ type: 'Rental', id: rentalId }],
     }),
     createRental: build.mutation<{ rentalId: string }, RentalFieldsInput>({
       queryFn: callService(createRental),
@@ -23,11 +23,11 @@ export const rentalsApi = api.injectEndpoints({
     }),
     updateRental: build.mutation<void, UpdateRentalInput>({
       queryFn: callService(updateRental),
-      invalidatesTags: (_result, _error, { rentalId }) => getRentalTags(rentalId),
+      invalidatesTags: getInputRentalTags,
     }),
     deleteRental: build.mutation<void, { rentalId: string }>({
       queryFn: callService(deleteRental),
-      invalidatesTags: (_result, _error, { rentalId }) => getRentalTags(rentalId),
+      invalidatesTags: getInputRentalTags,
     }),
   }),
 });

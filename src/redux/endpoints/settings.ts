@@ -5,7 +5,7 @@ import { getStorageStatus, type StorageStatus } from '../../services/storage/get
 import { getStorageUsage } from '../../services/storage/getStorageUsage';
 import { api, callService } from '../api';
 
-export const settingsApi = api.injectEndpoints({
+const settingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getSettings: build.query<Settings, void>({
       queryFn: callService(getSettings),

@@ -4,21 +4,21 @@ import {
   updateStageDetails,
   type UpdateStageDetailsInput,
 } from '../../services/stages/updateStageDetails';
-import { api, callService, getRentalTags } from '../api';
+import { api, callService, getInputRentalTags } from '../api';
 
-export const stagesApi = api.injectEndpoints({
+const stagesApi = api.injectEndpoints({
   endpoints: (build) => ({
     updateStageDetails: build.mutation<void, UpdateStageDetailsInput>({
       queryFn: callService(updateStageDetails),
-      invalidatesTags: (_result, _error, { rentalId }) => getRentalTags(rentalId),
+      invalidatesTags: getInputRentalTags,
     }),
     skipSlot: build.mutation<void, SkipSlotInput>({
       queryFn: callService(skipSlot),
-      invalidatesTags: (_result, _error, { rentalId }) => getRentalTags(rentalId),
+      invalidatesTags: getInputRentalTags,
     }),
     finishPhotoSet: build.mutation<{ photoSetId: string }, FinishPhotoSetInput>({
       queryFn: callService(finishPhotoSet),
-      invalidatesTags: (_result, _error, { rentalId }) => getRentalTags(rentalId),
+      invalidatesTags: getInputRentalTags,
     }),
   }),
 });

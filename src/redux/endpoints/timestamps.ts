@@ -2,13 +2,15 @@ import {
   requestTimestamp,
   type RequestTimestampInput,
 } from '../../services/timestamps/requestTimestamp';
-import { api, callService, getRentalTags } from '../api';
+import { api, callService, getInputRentalTags } from '../api';
 
-export const { useRequestTimestampMutation } = api.injectEndpoints({
+const timestampsApi = api.injectEndpoints({
   endpoints: (build) => ({
     requestTimestamp: build.mutation<void, RequestTimestampInput>({
       queryFn: callService(requestTimestamp),
-      invalidatesTags: (_result, _error, { rentalId }) => getRentalTags(rentalId),
+      invalidatesTags: getInputRentalTags,
     }),
   }),
 });
+
+export const { useRequestTimestampMutation } = timestampsApi;

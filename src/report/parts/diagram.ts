@@ -4,10 +4,10 @@ import {
   DIAGRAM_LABELS,
   DIAGRAM_PARTS,
   DIAGRAM_SIZE,
-  getMarkPositions,
-  ZONE_SHAPES,
   type DiagramRole,
-} from '../../domain/vehicleGeometry';
+} from '../../domain/vehicleDiagram';
+import { getMarkPositions } from '../../domain/vehicleMarks';
+import { ZONE_SHAPES } from '../../domain/vehicleZoneShapes';
 import type { ZoneKey } from '../../domain/zones';
 import { createText } from '../layout/textBoxes';
 import type { Box, Canvas } from '../layout/types';

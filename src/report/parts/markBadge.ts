@@ -1,5 +1,5 @@
 import type { MarkOrigin } from '../../domain/damageMarks';
-import { getMarkFontSize, getMarkPath } from '../../domain/vehicleGeometry';
+import { getMarkFontSize, getMarkPath } from '../../domain/vehicleMarks';
 import { createText } from '../layout/textBoxes';
 import type { Box } from '../layout/types';
 import type { FontSet } from '../text/fontSet';

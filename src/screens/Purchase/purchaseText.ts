@@ -1,6 +1,7 @@
 import type { IconName, NoticeProps } from '../../components/ui';
 import type { ProductId } from '../../domain/types';
-import type { BuyOutcome, RestoreOutcome } from '../../services/purchases/storeActions';
+import type { BuyOutcome } from '../../services/purchases/buyProduct';
+import type { RestoreOutcome } from '../../services/purchases/restoreLifetime';
 
 export const PRODUCT_TEXT: Record<ProductId, { icon: IconName; title: string; subtitle: string }> =
   {

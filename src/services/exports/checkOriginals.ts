@@ -19,6 +19,7 @@ export class UnreadableOriginalsError extends Error {
   }
 }
 
+/** False also if the file is missing or unreadable. */
 function hasExpectedHash({ context }: ExportJob, photo: Photo, path: string): Promise<boolean> {
   return context.platform.files.computeSha256(path).then(
     (sha256) => sha256 === photo.sha256,

@@ -2,7 +2,7 @@ import type { ExportOptions } from '../../domain/exportOptions';
 import type { Export, ExportKind, Photo, RentalRecord } from '../../domain/types';
 import type { ZoneKey } from '../../domain/zones';
 import type { ServiceContext } from '../context';
-import type { DeviceTime } from '../timeline';
+import type { DeviceTime } from '../deviceTime';
 import type { ExportProgress, ProgressTracker } from './exportProgress';
 
 /** The input that every kind of export accepts. */

@@ -30,7 +30,7 @@ async function getByteLength({ context }: ExportJob, path: string): Promise<numb
   return fileInfo.byteLength;
 }
 
-async function describeExport(job: ExportJob, { pdfPath, zipPath }: BuiltFiles): Promise<Export> {
+async function createExportRow(job: ExportJob, { pdfPath, zipPath }: BuiltFiles): Promise<Export> {
   const { kind, record, startTime, zone } = job;
   const date = toCalendarDate(startTime.at, startTime.utcOffsetMinutes);
   const subject = joinLabels(FILE_NAME_SUBJECTS[kind], zone);
@@ -49,7 +49,7 @@ async function describeExport(job: ExportJob, { pdfPath, zipPath }: BuiltFiles):
 export async function publishExport(job: ExportJob, builtFiles: BuiltFiles): Promise<Export> {
   const { context, kind, zone } = job;
   const { files } = context.platform;
-  const rentalExport = await describeExport(job, builtFiles);
+  const rentalExport = await createExportRow(job, builtFiles);
   const { directory, pdfPath, zipPath } = getExportPaths(context, rentalExport);
 
   await writeFilesThenCommit(context, {

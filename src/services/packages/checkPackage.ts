@@ -1,6 +1,7 @@
-import { findRental, hasLifetimeAccess } from '../../database/rentalQueries';
+import { hasLifetimeAccess } from '../../database/entitlementQueries';
+import { findRental } from '../../database/rentalQueries';
 import type { ServiceContext } from '../context';
-import { withTemporaryDirectory } from '../paths';
+import { withTemporaryDirectory } from '../temporaryDirectory';
 import type { PackageFile } from './pickPackage';
 import type { PackageVerification } from './types';
 import { verifyPackage } from './verifyPackage';

@@ -41,6 +41,7 @@ export function parseManifest(bytes: Uint8Array | null): ParsedManifest {
     : { manifest: result.data, problems: [] };
 }
 
+/** Undefined if `bytes` are not JSON. */
 function parseJson(bytes: Uint8Array): unknown {
   try {
     return JSON.parse(new TextDecoder().decode(bytes));

@@ -20,13 +20,9 @@ export async function pickPackage(context: ServiceContext): Promise<PackageFile 
     await files.makeDirectory(getTemporaryRoot(context));
     await files.moveFile(pickedPath, zipPath);
   } catch (error) {
+    // A failure to remove the copy must not replace the cause.
     await files.remove(pickedPath).catch(() => undefined);
     throw error;
   }
   return { zipPath };
-}
-
-/** Removes the copy that `pickPackage` made. */
-export function discardPackage(context: ServiceContext, { zipPath }: PackageFile): Promise<void> {
-  return context.platform.files.remove(zipPath);
 }

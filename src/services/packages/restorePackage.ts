@@ -1,18 +1,21 @@
 import type { Transaction } from '../../database/database';
-import { findRental, hasLifetimeAccess, updateRentalRow } from '../../database/rentalQueries';
+import { hasLifetimeAccess } from '../../database/entitlementQueries';
+import { findRental, updateRentalRow } from '../../database/rentalQueries';
 import { insertRentalRecord } from '../../database/rentalRecordQueries';
 import { AppError } from '../../domain/errors/AppError';
 import type { RentalRecord } from '../../domain/types';
 import type { Manifest } from '../../evidence/package/manifestSchema';
 import type { ServiceContext } from '../context';
+import { getDeviceTime } from '../deviceTime';
 import {
   getParentDirectory,
   getRelativeRentalDirectory,
   resolveEvidencePath,
-  withTemporaryDirectory,
+  toEvidencePath,
 } from '../paths';
-import { toEvidencePath, writeFilesThenCommit } from '../pendingDeletions';
-import { getDeviceTime, recordTimelineEvent } from '../timeline';
+import { writeFilesThenCommit } from '../pendingDeletions';
+import { withTemporaryDirectory } from '../temporaryDirectory';
+import { recordTimelineEvent } from '../timeline';
 import { retryPendingTimestamps } from '../timestamps/startTimestampRetries';
 import { createRestoredRecord, type RestoredFile } from './createRestoredRecord';
 import type { ExtractedPackage } from './extractedPackage';

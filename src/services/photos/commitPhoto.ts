@@ -7,11 +7,12 @@ import { getStages } from '../../database/stageQueries';
 import type { DamageMark, Photo, PhotoSet } from '../../domain/types';
 import type { ServiceContext } from '../context';
 import { createId } from '../createId';
+import { getDeviceTime } from '../deviceTime';
 import { openPhotoSet } from '../stages/openPhotoSet';
-import { getDeviceTime, recordTimelineEvent } from '../timeline';
+import { recordTimelineEvent } from '../timeline';
 import { describePhotoForTimeline } from './describePhotoForTimeline';
 import { getDamageMark } from './photoRules';
-import { vacateSlot } from './vacateSlot';
+import { prepareSlot } from './prepareSlot';
 
 /** The mark that the photo joins. A new mark takes the number after the rental's highest. */
 async function resolveDamageMark(
@@ -67,7 +68,7 @@ export async function commitPhoto(
     replacedAt: null,
   };
 
-  await vacateSlot(context, tx, photoSet, target.slotKey);
+  await prepareSlot(context, tx, photoSet, target.slotKey);
   await insertPhoto(tx, photo);
   if (photo.source === 'imported') {
     const detail = describePhotoForTimeline(await readRentalRecord(tx, rentalId), photo);

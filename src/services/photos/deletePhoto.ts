@@ -5,17 +5,19 @@ import {
   deleteReplacedPhotoRows,
   updatePhotoRow,
 } from '../../database/photoQueries';
+import { deletePhotoSetRow, updatePhotoSetRow } from '../../database/photoSetQueries';
 import { readRentalRecord } from '../../database/rentalRecordQueries';
-import { deletePhotoSetRow, updatePhotoSetRow, updateStageRow } from '../../database/stageQueries';
+import { updateStageRow } from '../../database/stageQueries';
 import { deleteTimelineEventRow } from '../../database/timelineQueries';
 import { describePhotoSet } from '../../domain/labels';
 import { NO_LOCATION } from '../../domain/photoLocation';
 import { getPhotoSet, getSetPhotos, isAddendum, isDeleted } from '../../domain/rentalRecord';
 import type { Photo, PhotoSet, RentalRecord } from '../../domain/types';
 import type { ServiceContext } from '../context';
+import { getDeviceTime } from '../deviceTime';
 import { getExportDirectory, toStoredPath } from '../paths';
 import { commitThenRemoveFiles } from '../pendingDeletions';
-import { getDeviceTime, recordTimelineEvent } from '../timeline';
+import { recordTimelineEvent } from '../timeline';
 import { describePhotoForTimeline } from './describePhotoForTimeline';
 import { getPhotoFilePaths } from './photoFilePaths';
 import { findRentalPhoto, type PhotoReference } from './photoRules';
@@ -102,8 +104,10 @@ async function deleteFromOpenSet(
   if (isSetEmpty && isAddendum(photoSet)) {
     return [photo, ...(await deleteAddendum(tx, record, photoSet))];
   }
-  const canUndo = record.replacedPhotos.some(({ photoSetId }) => photoSetId === photoSet.id);
-  if (isSetEmpty && !canUndo) {
+  const hasReplacedPhoto = record.replacedPhotos.some(
+    ({ photoSetId }) => photoSetId === photoSet.id,
+  );
+  if (isSetEmpty && !hasReplacedPhoto) {
     await resetStage(tx, record, photoSet);
   }
   return [photo];

@@ -8,11 +8,11 @@ import {
   getParentDirectory,
   getRelativeDerivedPath,
   resolveEvidencePath,
-  withTemporaryDirectory,
 } from '../paths';
+import { withTemporaryDirectory } from '../temporaryDirectory';
 
 /** 46 renditions of this size leave room for the rest of a 5 MB report. */
-export const MAX_RENDITION_BYTES = 100_000;
+const MAX_RENDITION_BYTES = 100_000;
 
 /** Each attempt is tried in turn until the JPEG is within `maxByteLength`. */
 const RECIPES: Record<DerivedImageSize, { maxByteLength: number; attempts: ResizeOptions[] }> = {

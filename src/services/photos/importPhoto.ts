@@ -1,15 +1,15 @@
 import type { PhotoDraft } from '../../database/pendingTypes';
 import { resolveImportTime } from '../../domain/importTime';
+import { parseInput } from '../../domain/parseInput';
 import { NO_LOCATION } from '../../domain/photoLocation';
 import { type PhotoDestination, photoDestinationSchema } from '../../domain/photoTarget';
-import { parseInput } from '../../domain/textFields';
 import type { Photo } from '../../domain/types';
 import { inspectPhotoFile } from '../../evidence/photoFile/inspectPhotoFile';
 import type { ServiceContext } from '../context';
 import { createId } from '../createId';
 import { toStoredPath } from '../paths';
 import { discardSource, runSave } from './pendingSaves';
-import { checkDestination } from './photoRules';
+import { assertDestinationAvailable } from './photoRules';
 
 async function createDraft(context: ServiceContext, pickedPath: string): Promise<PhotoDraft> {
   const { files, clock } = context.platform;
@@ -40,7 +40,7 @@ export async function importPhoto(
 ): Promise<Photo | null> {
   const destination = parseInput(photoDestinationSchema, input);
   // Refuses before the renter has spent time in the picker.
-  await context.database.read((tx) => checkDestination(tx, destination));
+  await context.database.read((tx) => assertDestinationAvailable(tx, destination));
   const pickedPath = await context.platform.filePicker.pickPhoto();
   if (pickedPath === null) {
     return null;

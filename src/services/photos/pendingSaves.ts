@@ -14,16 +14,17 @@ import {
   getRelativeOriginalPath,
   resolveEvidencePath,
   resolveStoredPath,
+  toEvidencePath,
   toStoredPath,
 } from '../paths';
-import { commitThenRemoveFiles, toEvidencePath } from '../pendingDeletions';
+import { commitThenRemoveFiles } from '../pendingDeletions';
 import { commitPhoto } from './commitPhoto';
 import { buildDerivedImagesInBackground } from './derivedImages';
-import { checkDestination } from './photoRules';
+import { assertDestinationAvailable } from './photoRules';
 
 // Every function here must run inside `context.photoQueue`.
 
-function getOriginalPaths({ rentalId, photoId, draft }: PendingSave) {
+function getSavePaths({ rentalId, photoId, draft }: PendingSave) {
   const filePath = getRelativeOriginalPath(rentalId, photoId, draft.mimeType);
   return { filePath, partialPath: `${filePath}.partial` };
 }
@@ -31,7 +32,7 @@ function getOriginalPaths({ rentalId, photoId, draft }: PendingSave) {
 /** Copies the source to its final name, unless an earlier attempt did. Returns its SHA-256. */
 async function storeOriginal(context: ServiceContext, save: PendingSave): Promise<string> {
   const { files } = context.platform;
-  const relativePaths = getOriginalPaths(save);
+  const relativePaths = getSavePaths(save);
   const finalPath = resolveEvidencePath(context, relativePaths.filePath);
   if (await files.getFileInfo(finalPath)) {
     return files.computeSha256(finalPath);
@@ -58,7 +59,7 @@ async function storeOriginal(context: ServiceContext, save: PendingSave): Promis
 async function cancelSaves(tx: Transaction, saves: PendingSave[]): Promise<StoredPath[]> {
   const paths: StoredPath[] = [];
   for (const save of saves) {
-    const { filePath, partialPath } = getOriginalPaths(save);
+    const { filePath, partialPath } = getSavePaths(save);
     await deletePendingSaveRow(tx, save.photoId);
     paths.push(toEvidencePath(filePath), toEvidencePath(partialPath), save.sourcePath);
   }
@@ -86,7 +87,7 @@ export async function completePendingSave(
   save: PendingSave,
 ): Promise<Photo> {
   const sha256 = await storeOriginal(context, save);
-  const { filePath } = getOriginalPaths(save);
+  const { filePath } = getSavePaths(save);
   const photo = await commitThenRemoveFiles(context, async (tx, scheduleDeletion) => {
     scheduleDeletion(await cancelSaves(tx, await listSupersededSaves(tx, save)));
     await deletePendingSaveRow(tx, save.photoId);
@@ -100,7 +101,7 @@ export async function completePendingSave(
 /** The save order. After a failure, the pending record and the source file remain. */
 export async function runSave(context: ServiceContext, save: PendingSave): Promise<Photo> {
   await context.database.transaction(async (tx) => {
-    await checkDestination(tx, save);
+    await assertDestinationAvailable(tx, save);
     await upsertPendingSave(tx, save);
   });
   return completePendingSave(context, save);

@@ -1,7 +1,6 @@
 import type { StoredPath } from '../../database/pendingTypes';
 import type { Photo } from '../../domain/types';
-import { DERIVED_IMAGE_SIZES, getRelativeDerivedPath } from '../paths';
-import { toEvidencePath } from '../pendingDeletions';
+import { DERIVED_IMAGE_SIZES, getRelativeDerivedPath, toEvidencePath } from '../paths';
 
 /** The paths of the photo's original and of every image that can be derived from it. */
 export function getPhotoFilePaths({ filePath }: Photo): StoredPath[] {

@@ -1,7 +1,8 @@
 import { listDamageMarks } from '../../database/damageMarkQueries';
 import type { Transaction } from '../../database/database';
 import { countRentalPhotos, findPhoto, listSlotPhotos } from '../../database/photoQueries';
-import { getLatestPhotoSet, getStages } from '../../database/stageQueries';
+import { getLatestPhotoSet } from '../../database/photoSetQueries';
+import { getStages } from '../../database/stageQueries';
 import { AppError } from '../../domain/errors/AppError';
 import { MAX_PHOTOS_PER_RENTAL } from '../../domain/limits';
 import type { PhotoDestination } from '../../domain/photoTarget';
@@ -52,11 +53,11 @@ export async function assertBelowPhotoLimit(tx: Transaction, rentalId: string): 
   }
 }
 
-/** Throws unless a photo can be added. Returns the photo that it would replace, if any. */
-export async function checkDestination(
+/** Throws unless a photo can be added. A retake is allowed at the photo limit. */
+export async function assertDestinationAvailable(
   tx: Transaction,
   { rentalId, stageKind, target }: PhotoDestination,
-): Promise<{ replaceablePhoto: Photo | undefined }> {
+): Promise<void> {
   const stages = await getStages(tx, rentalId);
   assertStageAvailable(stages, stageKind);
   if ('damageMarkId' in target) {
@@ -71,5 +72,4 @@ export async function checkDestination(
   if (!replaceablePhoto) {
     await assertBelowPhotoLimit(tx, rentalId);
   }
-  return { replaceablePhoto };
 }

@@ -4,14 +4,14 @@ import { type ErrorCode, toFailure } from '../../domain/errors/AppError';
 import type { ServiceContext } from '../context';
 import { resolveStoredPath } from '../paths';
 import { completePendingSave, discardSource } from './pendingSaves';
-import { checkDestination } from './photoRules';
+import { assertDestinationAvailable } from './photoRules';
 
 /** Failures that no later launch can overcome. After any other, the save stays pending. */
 const PERMANENT_ERROR_CODES: ErrorCode[] = ['photoFileMissing', 'damageMarkNotFound'];
 
 async function recoverPendingSave(context: ServiceContext, save: PendingSave): Promise<void> {
   try {
-    await context.database.read((tx) => checkDestination(tx, save));
+    await context.database.read((tx) => assertDestinationAvailable(tx, save));
     await completePendingSave(context, save);
   } catch (error) {
     if (!PERMANENT_ERROR_CODES.includes(toFailure(error).code)) {

@@ -1,16 +1,16 @@
 import type { PhotoDraft } from '../../database/pendingTypes';
 import { findPhoto } from '../../database/photoQueries';
 import { readSettings } from '../../database/settingsQueries';
+import { parseInput } from '../../domain/parseInput';
 import { toPhotoLocation } from '../../domain/photoLocation';
 import { type PhotoDestination, photoDestinationSchema } from '../../domain/photoTarget';
-import { parseInput } from '../../domain/textFields';
 import type { Instant, Photo } from '../../domain/types';
 import { computeTextSha256 } from '../../evidence/manifestText';
 import { inspectPhotoFile } from '../../evidence/photoFile/inspectPhotoFile';
 import type { LocationFix } from '../../platform/device';
 import type { ServiceContext } from '../context';
+import { getDeviceTime } from '../deviceTime';
 import { toStoredPath } from '../paths';
-import { getDeviceTime } from '../timeline';
 import { runSave } from './pendingSaves';
 
 const PHOTO_ID_LENGTH = 32;

@@ -1,5 +1,5 @@
 import { updateDamageMarkRow } from '../../database/damageMarkQueries';
-import { listPhotoSets } from '../../database/stageQueries';
+import { listPhotoSets } from '../../database/photoSetQueries';
 import { AppError } from '../../domain/errors/AppError';
 import type { ServiceContext } from '../context';
 import { getDamageMark } from './photoRules';

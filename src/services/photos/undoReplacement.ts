@@ -1,9 +1,9 @@
 import { listSlotPhotos, updatePhotoRow } from '../../database/photoQueries';
-import { getLatestPhotoSet } from '../../database/stageQueries';
+import { getLatestPhotoSet } from '../../database/photoSetQueries';
 import { findCurrentPhoto } from '../../domain/replacement';
 import type { ServiceContext } from '../context';
 import { assertBelowPhotoLimit, getRentalPhoto, type PhotoReference } from './photoRules';
-import { vacateSlot } from './vacateSlot';
+import { prepareSlot } from './prepareSlot';
 
 /**
  * Makes the replaced photo `photoId` its slot's photo again. The one that it displaces becomes
@@ -20,7 +20,7 @@ export function undoReplacement(context: ServiceContext, reference: PhotoReferen
         await assertBelowPhotoLimit(tx, reference.rentalId);
       }
       // Finish drops replaced photos, so this one is in the stage's open set.
-      await vacateSlot(context, tx, await getLatestPhotoSet(tx, photo.stageId), photo.slotKey);
+      await prepareSlot(context, tx, await getLatestPhotoSet(tx, photo.stageId), photo.slotKey);
       await updatePhotoRow(tx, photo.id, { replacedAt: null });
     }),
   );

@@ -1,5 +1,6 @@
 import { updatePhotoRow } from '../../database/photoQueries';
-import { noteSchema, parseInput } from '../../domain/textFields';
+import { parseInput } from '../../domain/parseInput';
+import { noteSchema } from '../../domain/textFields';
 import type { ServiceContext } from '../context';
 import { getRentalPhoto, type PhotoReference } from './photoRules';
 

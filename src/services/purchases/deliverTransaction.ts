@@ -8,7 +8,8 @@ import { PRODUCT_CREDITS } from '../../domain/entitlement';
 import type { StoreTransaction } from '../../platform/billing';
 import type { ServiceContext } from '../context';
 import { createId } from '../createId';
-import { getDeviceTime, recordTimelineEvent } from '../timeline';
+import { getDeviceTime } from '../deviceTime';
+import { recordTimelineEvent } from '../timeline';
 
 async function commitPurchase(
   context: ServiceContext,

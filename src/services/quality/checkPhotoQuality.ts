@@ -5,7 +5,8 @@ import {
 } from '../../domain/photoQuality';
 import type { Photo } from '../../domain/types';
 import type { ServiceContext } from '../context';
-import { resolveEvidencePath, withTemporaryDirectory } from '../paths';
+import { resolveEvidencePath } from '../paths';
+import { withTemporaryDirectory } from '../temporaryDirectory';
 import { decodeLuminance } from './decodeLuminance';
 
 /** The quality is high enough that compression artefacts do not pass for detail. */

@@ -1,12 +1,12 @@
-import { hasLifetimeAccess } from '../../database/rentalQueries';
+import { hasLifetimeAccess } from '../../database/entitlementQueries';
 import { insertRentalRecord } from '../../database/rentalRecordQueries';
+import { parseInput } from '../../domain/parseInput';
 import { type RentalFieldsInput, rentalFieldsSchema } from '../../domain/rentalFields';
-import { parseInput } from '../../domain/textFields';
 import type { Stage, StageKind } from '../../domain/types';
 import type { ServiceContext } from '../context';
 import { createId } from '../createId';
+import { getDeviceTime } from '../deviceTime';
 import { createPhotoSet } from '../stages/createPhotoSet';
-import { getDeviceTime } from '../timeline';
 
 function createStage(rentalId: string, kind: StageKind): Stage {
   return {

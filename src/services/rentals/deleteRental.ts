@@ -1,8 +1,13 @@
 import { listPendingSaves } from '../../database/pendingSaveQueries';
 import { deleteRentalRow } from '../../database/rentalQueries';
 import type { ServiceContext } from '../context';
-import { getExportDirectory, getRelativeRentalDirectory, toStoredPath } from '../paths';
-import { commitThenRemoveFiles, toEvidencePath } from '../pendingDeletions';
+import {
+  getExportDirectory,
+  getRelativeRentalDirectory,
+  toEvidencePath,
+  toStoredPath,
+} from '../paths';
+import { commitThenRemoveFiles } from '../pendingDeletions';
 
 /** Removes the rental's rows, files and exports. Succeeds if the rental does not exist. */
 export function deleteRental(

@@ -1,8 +1,8 @@
 import { getRental, updateRentalRow } from '../../database/rentalQueries';
+import { parseInput } from '../../domain/parseInput';
 import { type RentalFieldsInput, rentalFieldsSchema } from '../../domain/rentalFields';
-import { parseInput } from '../../domain/textFields';
 import type { ServiceContext } from '../context';
-import { getDeviceTime } from '../timeline';
+import { getDeviceTime } from '../deviceTime';
 
 export interface UpdateRentalInput {
   rentalId: string;

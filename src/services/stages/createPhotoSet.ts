@@ -1,6 +1,6 @@
 import type { PhotoSet, Stage } from '../../domain/types';
 import { createId } from '../createId';
-import type { DeviceTime } from '../timeline';
+import type { DeviceTime } from '../deviceTime';
 
 export function createPhotoSet(stage: Stage, addendumNumber: number, time: DeviceTime): PhotoSet {
   return {

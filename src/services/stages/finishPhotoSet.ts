@@ -1,12 +1,8 @@
 import type { Transaction } from '../../database/database';
 import { deleteReplacedPhotoRows, listRentalPhotos } from '../../database/photoQueries';
-import {
-  getLatestPhotoSet,
-  getStages,
-  insertTimestamp,
-  updatePhotoSetRow,
-  updateStageRow,
-} from '../../database/stageQueries';
+import { getLatestPhotoSet, updatePhotoSetRow } from '../../database/photoSetQueries';
+import { getStages, updateStageRow } from '../../database/stageQueries';
+import { insertTimestamp } from '../../database/timestampQueries';
 import { AppError } from '../../domain/errors/AppError';
 import { formatCount } from '../../domain/format';
 import { isAddendum } from '../../domain/rentalRecord';
@@ -15,9 +11,10 @@ import type { PhotoSet, StageKind } from '../../domain/types';
 import { computeManifestHash } from '../../evidence/manifestText';
 import type { ServiceContext } from '../context';
 import { createId } from '../createId';
+import { getDeviceTime } from '../deviceTime';
 import { commitThenRemoveFiles } from '../pendingDeletions';
 import { getPhotoFilePaths } from '../photos/photoFilePaths';
-import { getDeviceTime, recordTimelineEvent } from '../timeline';
+import { recordTimelineEvent } from '../timeline';
 
 export interface FinishPhotoSetInput {
   rentalId: string;

@@ -3,12 +3,13 @@ import {
   getLatestPhotoSet,
   insertPhotoSet,
   updatePhotoSetRow,
-  updateStageRow,
-} from '../../database/stageQueries';
+} from '../../database/photoSetQueries';
+import { updateStageRow } from '../../database/stageQueries';
 import { describePhotoSet } from '../../domain/labels';
 import type { PhotoSet, Stage } from '../../domain/types';
 import type { ServiceContext } from '../context';
-import { type DeviceTime, recordTimelineEvent } from '../timeline';
+import type { DeviceTime } from '../deviceTime';
+import { recordTimelineEvent } from '../timeline';
 import { createPhotoSet } from './createPhotoSet';
 
 /** Returns the set for a new photo, after starting the stage or an addendum if that is needed. */

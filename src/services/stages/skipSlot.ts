@@ -1,5 +1,6 @@
 import { listSlotPhotos } from '../../database/photoQueries';
-import { getLatestPhotoSet, getStages, updatePhotoSetRow } from '../../database/stageQueries';
+import { getLatestPhotoSet, updatePhotoSetRow } from '../../database/photoSetQueries';
+import { getStages } from '../../database/stageQueries';
 import { findCurrentPhoto } from '../../domain/replacement';
 import type { SlotKey } from '../../domain/slots';
 import { advanceSlotProgress, assertStageAvailable } from '../../domain/stageRules';

@@ -1,10 +1,10 @@
 import { updateRentalRow } from '../../database/rentalQueries';
 import { getStages, updateStageRow } from '../../database/stageQueries';
+import { parseInput } from '../../domain/parseInput';
 import { type StageFieldsInput, stageFieldsSchema } from '../../domain/stageFields';
-import { parseInput } from '../../domain/textFields';
 import type { StageKind } from '../../domain/types';
 import type { ServiceContext } from '../context';
-import { getDeviceTime } from '../timeline';
+import { getDeviceTime } from '../deviceTime';
 
 export interface UpdateStageDetailsInput {
   rentalId: string;

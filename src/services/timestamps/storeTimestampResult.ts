@@ -6,8 +6,13 @@ import {
 import { describePhotoSet } from '../../domain/labels';
 import type { Instant } from '../../domain/types';
 import type { ServiceContext } from '../context';
-import { getParentDirectory, getRelativeTokenPath, resolveEvidencePath } from '../paths';
-import { toEvidencePath, writeFilesThenCommit } from '../pendingDeletions';
+import {
+  getParentDirectory,
+  getRelativeTokenPath,
+  resolveEvidencePath,
+  toEvidencePath,
+} from '../paths';
+import { writeFilesThenCommit } from '../pendingDeletions';
 import { recordTimelineEvent } from '../timeline';
 
 /** Runs in `photoQueue`, as deleting a rental does, so it never recreates a deleted directory. */

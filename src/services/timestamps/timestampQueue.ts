@@ -4,24 +4,9 @@ import { TIMESTAMP_REQUEST_INTERVAL_MS } from '../../evidence/timestamp/timestam
 import type { ServiceContext } from '../context';
 import { storeFailure, storeToken } from './storeTimestampResult';
 
-interface QueueState {
-  /** The sets whose request is waiting or in flight. */
-  photoSetIds: Set<string>;
-  /** When the previous exchange ended, in epoch milliseconds. */
-  lastExchangeAtMs: number;
-}
-
-const queueStates = new WeakMap<ServiceContext, QueueState>();
-
-function getQueueState(context: ServiceContext): QueueState {
-  const state = queueStates.get(context) ?? { photoSetIds: new Set(), lastExchangeAtMs: -Infinity };
-  queueStates.set(context, state);
-  return state;
-}
-
 /** Queues one request for the set, unless it already has one. The set's row records the outcome. */
 export function enqueueTimestamp(context: ServiceContext, photoSetId: string): void {
-  const { photoSetIds } = getQueueState(context);
+  const { photoSetIds } = context.timestampRequests;
   if (photoSetIds.has(photoSetId)) {
     return;
   }
@@ -39,7 +24,7 @@ export function enqueueTimestamp(context: ServiceContext, photoSetId: string): v
 
 /** Lets the next trigger queue every set again, also one whose request is still in flight. */
 export function resetDeduplication(context: ServiceContext): void {
-  getQueueState(context).photoSetIds.clear();
+  context.timestampRequests.photoSetIds.clear();
 }
 
 async function runQueuedRequest(context: ServiceContext, photoSetId: string): Promise<void> {
@@ -56,7 +41,7 @@ async function runQueuedRequest(context: ServiceContext, photoSetId: string): Pr
 async function waitForRequestInterval(context: ServiceContext): Promise<void> {
   const { clock } = context.platform;
   // Negative if the clock was set back.
-  const elapsedMs = clock.now().getTime() - getQueueState(context).lastExchangeAtMs;
+  const elapsedMs = clock.now().getTime() - context.timestampRequests.lastExchangeAtMs;
   if (elapsedMs < TIMESTAMP_REQUEST_INTERVAL_MS) {
     await clock.sleep(TIMESTAMP_REQUEST_INTERVAL_MS - Math.max(elapsedMs, 0));
   }
@@ -83,7 +68,7 @@ async function sendAndStore(
 ): Promise<void> {
   const { clock, timestampClient } = context.platform;
   const result = await timestampClient.requestTimestamp(manifestHash);
-  getQueueState(context).lastExchangeAtMs = clock.now().getTime();
+  context.timestampRequests.lastExchangeAtMs = clock.now().getTime();
   if (result.outcome === 'granted') {
     await storeToken(context, target, result);
   } else if (result.outcome === 'failed') {

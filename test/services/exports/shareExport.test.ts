@@ -1,7 +1,8 @@
 import { rm } from 'node:fs/promises';
 
 import { getExportPaths } from '../../../src/services/exports/exportFiles';
-import { getCachedExportFiles, shareExport } from '../../../src/services/exports/shareExport';
+import { getCachedExportFiles } from '../../../src/services/exports/getCachedExportFiles';
+import { shareExport } from '../../../src/services/exports/shareExport';
 import { setUpRental } from './exportSetup';
 
 test.each([

@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { describeOmission } from '../../../src/domain/labels';
 import { checkPackage } from '../../../src/services/packages/checkPackage';
 import { restorePackage } from '../../../src/services/packages/restorePackage';
-import { buyProduct } from '../../../src/services/purchases/storeActions';
+import { buyProduct } from '../../../src/services/purchases/buyProduct';
 import { deleteRental } from '../../../src/services/rentals/deleteRental';
 import { getRentalRecord } from '../../../src/services/rentals/getRentalRecord';
 import { listRentals } from '../../../src/services/rentals/listRentals';

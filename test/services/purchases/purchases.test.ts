@@ -1,11 +1,9 @@
+import { buyProduct } from '../../../src/services/purchases/buyProduct';
 import { deliverTransaction } from '../../../src/services/purchases/deliverTransaction';
 import { getEntitlement } from '../../../src/services/purchases/getEntitlement';
-import { startPurchaseDelivery } from '../../../src/services/purchases/purchaseDelivery';
-import {
-  buyProduct,
-  listProducts,
-  restoreLifetime,
-} from '../../../src/services/purchases/storeActions';
+import { startPurchaseDelivery } from '../../../src/services/purchases/startPurchaseDelivery';
+import { restoreLifetime } from '../../../src/services/purchases/restoreLifetime';
+import { listProducts } from '../../../src/services/purchases/listProducts';
 import { getRentalRecord } from '../../../src/services/rentals/getRentalRecord';
 import { createTestServices } from '../../support/createTestServices';
 import { createRental } from '../../support/factories';

@@ -1,5 +1,5 @@
+import { buyProduct } from '../../../src/services/purchases/buyProduct';
 import { getEntitlement } from '../../../src/services/purchases/getEntitlement';
-import { buyProduct } from '../../../src/services/purchases/storeActions';
 import { unlockRental } from '../../../src/services/purchases/unlockRental';
 import { deleteRental } from '../../../src/services/rentals/deleteRental';
 import { getRentalRecord } from '../../../src/services/rentals/getRentalRecord';

@@ -1,6 +1,6 @@
 import type { Transaction } from '../../database/database';
 import { listSlotPhotos, updatePhotoRow } from '../../database/photoQueries';
-import { updatePhotoSetRow } from '../../database/stageQueries';
+import { updatePhotoSetRow } from '../../database/photoSetQueries';
 import { findCurrentPhoto, getNextReplacedAt } from '../../domain/replacement';
 import { isMultiPhotoSlot, type SlotKey } from '../../domain/slots';
 import { advanceSlotProgress } from '../../domain/stageRules';
@@ -8,7 +8,7 @@ import type { PhotoSet } from '../../domain/types';
 import type { ServiceContext } from '../context';
 
 /** Prepares a single-photo slot for another photo: its current one, if any, becomes replaced. */
-export async function vacateSlot(
+export async function prepareSlot(
   context: ServiceContext,
   tx: Transaction,
   photoSet: PhotoSet,

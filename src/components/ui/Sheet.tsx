@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { createThemedStyles, radii, sizes, spacing } from '../../design-system';
 import { useDisplayLayout } from '../layout/useDisplayLayout';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { SheetHost } from './SheetHost';
 import { getSheetLayout } from './sheetLayout';
@@ -44,6 +45,7 @@ export function Sheet(props: SheetProps) {
           style={StyleSheet.absoluteFill}
         />
         <SheetPanel {...props} />
+        <DoubleTapGuard />
       </KeyboardAvoidingView>
     </SheetHost>
   );

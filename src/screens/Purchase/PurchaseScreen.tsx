@@ -1,5 +1,5 @@
 import { Header, Screen } from '../../components/layout';
-import { Button, MessageView, Notice, QueryState } from '../../components/ui';
+import { Button, DoubleTapGuard, MessageView, Notice, QueryState } from '../../components/ui';
 import { describeEntitlement } from '../../domain/entitlement';
 import type { Entitlement } from '../../domain/types';
 import type { ScreenProps } from '../../navigation/routes';
@@ -83,6 +83,8 @@ function PurchaseView({ entitlement, rentalId, onDone }: PurchaseViewProps) {
           onPress={state.restore}
         />
       </Screen>
+      {/* "Buy" appears where "Unlock and export" was. */}
+      <DoubleTapGuard />
       {state.isUnlockSheetOpen && (
         <UnlockSheet
           rentals={state.lockedRentals}

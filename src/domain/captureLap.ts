@@ -2,6 +2,7 @@ import {
   type CaptureScope,
   createMarkShot,
   createSlotShot,
+  findPickupPhoto,
   getShotId,
   getShotStatus,
   isAddendumScope,
@@ -43,8 +44,15 @@ export function getLap(scope: CaptureScope): Shot[] {
   return [...guidedAndMarkShots, ...getOptionalShots(scope).filter(hasPickupPhoto)];
 }
 
+/** Whether `getLap` contains `shot`. Every row asks, so this does not build the lap. */
 export function isLapShot(scope: CaptureScope, shot: Shot): boolean {
-  return getLap(scope).some((lapShot) => isSameShot(lapShot, shot));
+  if (isGuidedSlot(shot.slotKey)) {
+    return true;
+  }
+  const isRepeatable =
+    shot.damageMarkId !== null ||
+    getOptionalSlotKeys(scope.record.rental.powerType).includes(shot.slotKey);
+  return isRepeatable && findPickupPhoto(scope, shot) !== undefined;
 }
 
 /** The ordered shots that `shot` belongs to. Damage that the lap does not ask for has none. */

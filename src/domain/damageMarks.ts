@@ -20,13 +20,24 @@ export interface DamageMarkDetail extends DamageMark {
   photos: Record<MarkOrigin, Photo[]>;
 }
 
+function groupPhotosByMarkId(photos: Photo[]): Map<string | null, Photo[]> {
+  const groups = new Map<string | null, Photo[]>();
+  for (const photo of photos) {
+    const group = groups.get(photo.damageMarkId) ?? [];
+    group.push(photo);
+    groups.set(photo.damageMarkId, group);
+  }
+  return groups;
+}
+
 export function getDamageMarkDetails(record: RentalRecord, locale?: string): DamageMarkDetail[] {
   const pickupSetId = getMainPhotoSet(record, 'pickup').id;
   const returnSetId = getMainPhotoSet(record, 'return').id;
+  const photosByMarkId = groupPhotosByMarkId(record.photos);
 
   return record.damageMarks.map((mark) => {
     const photoSet = getPhotoSet(record, mark.photoSetId);
-    const photos = record.photos.filter((photo) => photo.damageMarkId === mark.id);
+    const photos = photosByMarkId.get(mark.id) ?? [];
     const addedAt = photos[0]?.savedAt ?? photoSet.createdAt;
     return {
       ...mark,

@@ -1,9 +1,11 @@
+import { getChecklist } from '../../src/domain/captureChecklist';
 import {
   findNextShot,
   findResumeShot,
   getLap,
   getStepAction,
   isAdvancedByPhoto,
+  isLapShot,
 } from '../../src/domain/captureLap';
 import { createNewDamageShot, createSlotShot } from '../../src/domain/captureShots';
 import { GUIDED_SLOT_KEYS } from '../../src/domain/slots';
@@ -168,4 +170,26 @@ describe('getStepAction', () => {
 
     expect(getStepAction(await rental.getScope(), frontShot)).toBe('finish');
   });
+});
+
+describe('isLapShot', () => {
+  test.each(['pickup', 'return'])(
+    'at %s it accepts exactly the shots of the lap',
+    async (stageKind) => {
+      const rental = await createCaptureRental();
+      await rental.takePhoto({ zone: 'bonnet' });
+      await rental.takePhoto({ slotKey: 'extra_keys' });
+      await rental.takePhoto({ slotKey: 'paperwork_agreement' });
+      await rental.finishPickup();
+      await rental.takePhoto({ stageKind: 'return', zone: 'roof' });
+      const scope = await rental.getScope(stageKind);
+      const checklistShots = getChecklist(scope).flatMap(({ shots }) => shots);
+
+      const lapShots = [...checklistShots, createNewDamageShot('bonnet')].filter((shot) =>
+        isLapShot(scope, shot),
+      );
+
+      expect(new Set(lapShots)).toEqual(new Set(getLap(scope)));
+    },
+  );
 });

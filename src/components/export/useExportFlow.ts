@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../domain/exportOptions';
 import type { RentalRecord } from '../../domain/types';
 import { useExportRentalMutation } from '../../redux/endpoints/exports';
-import { useGetRentalRecordQuery } from '../../redux/endpoints/rentals';
+import { rentalsApi } from '../../redux/endpoints/rentals';
 import { useGetSettingsQuery } from '../../redux/endpoints/settings';
 import type { RentalExportKind } from '../../services/exports/exportRental';
 import { usePlatform } from '../PlatformContext';
@@ -13,7 +13,7 @@ import { useExportRun } from './useExportRun';
 /** Returns a function that opens Purchase. `onUnlocked` runs if the renter comes back unlocked. */
 function useUnlockRequest(rentalId: string, onUnlocked: () => void) {
   const navigation = useNavigation();
-  const { refetch } = useGetRentalRecordQuery(rentalId);
+  const { refetch } = rentalsApi.endpoints.getRentalRecord.useQuerySubscription(rentalId);
   const isAwaitingReturnRef = useRef(false);
 
   const handleFocus = useEffectEvent(async () => {

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { ExportSheets, useExportFlow } from '../../components/export';
 import { Header, Screen, useDisplayLayout } from '../../components/layout';
 import { RentalLoader } from '../../components/rental/RentalLoader';
@@ -19,7 +21,7 @@ type RentalDetailProps = ScreenProps<'RentalDetail'>;
 export function RentalDetailScreen(props: RentalDetailProps) {
   return (
     <RentalLoader rentalId={props.route.params.rentalId} title="Rental">
-      {(record) => <RentalDetailView record={record} {...props} />}
+      {(record) => <MemoizedDetailView record={record} {...props} />}
     </RentalLoader>
   );
 }
@@ -75,3 +77,6 @@ function RentalDetailView({ record, ...props }: RentalDetailProps & { record: Re
     </>
   );
 }
+
+// The screen stays mounted beneath Capture, where every shot changes the query's status.
+const MemoizedDetailView = memo(RentalDetailView);

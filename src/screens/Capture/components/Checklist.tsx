@@ -1,4 +1,4 @@
-import { Row, SectionTitle, Stack, Text } from '../../../components/ui';
+import { PagedItems, Row, SectionTitle, Stack, Text } from '../../../components/ui';
 import { getChecklist } from '../../../domain/captureChecklist';
 import { describeGroupProgress } from '../../../domain/captureLabels';
 import { getShotId } from '../../../domain/captureShots';
@@ -17,9 +17,9 @@ export function Checklist({ capture }: { capture: Capture }) {
           {describeGroupProgress(scope, shots)}
         </Text>
       </Row>
-      {shots.map((shot) => (
-        <ChecklistRow key={getShotId(shot)} capture={capture} shot={shot} />
-      ))}
+      <PagedItems items={shots}>
+        {(shot) => <ChecklistRow key={getShotId(shot)} capture={capture} shot={shot} />}
+      </PagedItems>
     </Stack>
   ));
 }

@@ -15,6 +15,8 @@ import { STATUS_ICONS } from './statusIcons';
 const CHIP_HEIGHT = 36;
 /** Leaves the end of the previous chip in view. */
 const CURRENT_CHIP_INSET = 64;
+/** Spans a usual lap. One with hundreds of damage marks would slow every shot. */
+const MAX_CHIP_DISTANCE = 25;
 
 interface ShotStripProps {
   capture: Capture;
@@ -28,6 +30,10 @@ export function ShotStrip({ capture, hasChecklistButton }: ShotStripProps) {
   const shots = isAddedDamage(scope, currentShot)
     ? [currentShot, ...getLap(scope)]
     : getShotSequence(scope, currentShot);
+  const currentIndex = shots.findIndex((shot) => isSameShot(shot, currentShot));
+  const nearbyShots = shots.filter(
+    (_, index) => Math.abs(index - currentIndex) <= MAX_CHIP_DISTANCE,
+  );
 
   const scrollRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
@@ -56,7 +62,7 @@ export function ShotStrip({ capture, hasChecklistButton }: ShotStripProps) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
-        {shots.map((shot) =>
+        {nearbyShots.map((shot) =>
           isSameShot(shot, currentShot) ? (
             // Its own key mounts it anew, so it reports its position on becoming current.
             <View

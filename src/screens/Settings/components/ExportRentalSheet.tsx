@@ -1,4 +1,4 @@
-import { LinkRow, MessageView, QueryState, Sheet } from '../../../components/ui';
+import { LinkRow, MessageView, PagedItems, QueryState, Sheet } from '../../../components/ui';
 import { useToday } from '../../../components/useToday';
 import { joinLabels } from '../../../domain/format';
 import { describeRentalDates } from '../../../domain/rentalDates';
@@ -22,15 +22,17 @@ export function ExportRentalSheet({ onSelect, onClose }: ExportRentalSheetProps)
               message="Add a rental and take its photos, then export it from here."
             />
           ) : (
-            summaries.map((summary) => (
-              <LinkRow
-                key={summary.rental.id}
-                icon="car-outline"
-                title={summary.rental.vehicleLabel}
-                subtitle={joinLabels(summary.rental.plate, describeRentalDates(summary, today))}
-                onPress={() => onSelect(summary.rental.id)}
-              />
-            ))
+            <PagedItems items={summaries}>
+              {(summary) => (
+                <LinkRow
+                  key={summary.rental.id}
+                  icon="car-outline"
+                  title={summary.rental.vehicleLabel}
+                  subtitle={joinLabels(summary.rental.plate, describeRentalDates(summary, today))}
+                  onPress={() => onSelect(summary.rental.id)}
+                />
+              )}
+            </PagedItems>
           )
         }
       </QueryState>

@@ -7,6 +7,9 @@ const { addPreviewRoutes } = tsx.require('./server/previewRoutes.ts', module.fil
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.assetExts.push('wasm');
-config.server.enhanceMiddleware = addPreviewRoutes;
+// A production export serves nothing, so it must not start building the sample rentals.
+if (process.env.NODE_ENV !== 'production') {
+  config.server.enhanceMiddleware = addPreviewRoutes;
+}
 
 module.exports = config;

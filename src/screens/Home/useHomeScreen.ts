@@ -4,9 +4,8 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { matchesSearch } from '../../domain/rentalSearch';
 import type { RentalSummary } from '../../domain/types';
 import { useListRentalsQuery } from '../../redux/endpoints/rentals';
+import { FIRST_PAGE_SIZE } from '../../services/rentals/listRentals';
 
-/** Enough rentals to fill a tablet, shown while the rest load. */
-const FIRST_PAGE_SIZE = 10;
 const MIN_RENTALS_FOR_SEARCH = 4;
 
 /** A section's title or a rental. */

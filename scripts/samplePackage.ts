@@ -4,12 +4,13 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
+import { openSampleDevice } from '../dev/samples/sampleDevice';
 import { AUTHORITY_CERTIFICATE_PEM } from '../dev/timestamps/fakeTimestampClient';
 import { DEFAULT_EXPORT_OPTIONS } from '../src/domain/exportOptions';
 import { getExportPaths } from '../src/services/exports/exportFiles';
 import { exportRental } from '../src/services/exports/exportRental';
 import { closeServices } from '../src/services/openServices';
-import { openSampleDevice, recordSampleRental } from './samplePackage/sampleRental';
+import { recordSampleRental } from './samplePackage/sampleRental';
 
 const USAGE = `Usage: npm run sample:package -- --output <directory> [options]
 

@@ -1,6 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 
 import type { ArchiveEntry, Archiver } from '../../src/platform/files';
+import { getParentDirectory } from '../../src/services/paths';
 import { browserFileStorage } from './browserFileStorage';
 import * as opfs from './opfs';
 
@@ -15,7 +16,7 @@ export async function extractZipBytes(
   // The file system rejects `..` as a name, so no entry can leave `outputDirectory`.
   const writes = Object.entries(files).map(async ([name, bytes]) => {
     const path = `${outputDirectory}/${name}`;
-    await opfs.getDirectory(opfs.getParentPath(path), { create: true });
+    await opfs.getDirectory(getParentDirectory(path), { create: true });
     await opfs.writeFile(path, bytes);
   });
   await Promise.all(writes);

@@ -2,6 +2,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { nanoid } from 'nanoid';
 
 import type { ByteRange, FileStorage } from '../../src/platform/files';
+import { getParentDirectory } from '../../src/services/paths';
 import { getDevicePaths } from '../shared/deviceLayout';
 import * as opfs from './opfs';
 
@@ -59,7 +60,7 @@ export const browserFileStorage: FileStorage = {
   },
   async moveFile(sourcePath, destinationPath) {
     await opfs.assertAbsent(destinationPath);
-    const directory = await opfs.getDirectory(opfs.getParentPath(destinationPath));
+    const directory = await opfs.getDirectory(getParentDirectory(destinationPath));
     await (await opfs.getFileHandle(sourcePath)).move(directory, opfs.getFileName(destinationPath));
   },
   remove: opfs.removeEntry,

@@ -1,13 +1,10 @@
 import { AppError } from '../../src/domain/errors/AppError';
+import { getParentDirectory } from '../../src/services/paths';
 
 /** Path-based access to the browser's origin private file system. */
 
 /** The simulated device's root directory. */
 export const DEVICE_DIRECTORY = '/device';
-
-export function getParentPath(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'));
-}
 
 export function getFileName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
@@ -41,14 +38,14 @@ export async function getDirectory(
     (path === ''
       ? await navigator.storage.getDirectory()
       : await (
-          await getDirectory(getParentPath(path), options)
+          await getDirectory(getParentDirectory(path), options)
         ).getDirectoryHandle(getFileName(path), options));
   directoryHandles.set(path, directory);
   return directory;
 }
 
 export async function getFileHandle(path: string, options?: FileSystemGetFileOptions) {
-  return (await getDirectory(getParentPath(path))).getFileHandle(getFileName(path), options);
+  return (await getDirectory(getParentDirectory(path))).getFileHandle(getFileName(path), options);
 }
 
 export async function readFile(path: string): Promise<File> {
@@ -76,7 +73,7 @@ export async function writeFile(path: string, content: Blob | Uint8Array): Promi
 }
 
 export async function removeEntry(path: string): Promise<void> {
-  const parent = await ignoreMissing(getDirectory(getParentPath(path)));
+  const parent = await ignoreMissing(getDirectory(getParentDirectory(path)));
   if (parent) {
     await ignoreMissing(parent.removeEntry(getFileName(path), { recursive: true }));
   }

@@ -10,7 +10,7 @@ import { DEVICE_DIRECTORY, removeEntry } from './opfs';
 import { fetchFromServer } from './previewServer';
 import { appearance, conditions, storeAccount } from './previewState';
 
-const SETTINGS_VISIT_MS = 100;
+const BACKGROUND_DURATION_MS = 100;
 
 /** Two tabs would overwrite each other's database, so this page holds a lock until it closes. */
 function acquireDeviceLock(): Promise<void> {
@@ -29,13 +29,13 @@ async function loadSampleSet(name: SampleSetName): Promise<void> {
 }
 
 /** Sends the app to the background and back. react-native-web derives `AppState` from visibility. */
-function simulateVisitToSettings(): void {
+function simulateBackgrounding(): void {
   Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
   document.dispatchEvent(new Event('visibilitychange'));
   setTimeout(() => {
     Reflect.deleteProperty(document, 'visibilityState');
     document.dispatchEvent(new Event('visibilitychange'));
-  }, SETTINGS_VISIT_MS);
+  }, BACKGROUND_DURATION_MS);
 }
 
 /** Delivers the lifecycle events that a change of conditions implies on a phone. */
@@ -47,7 +47,7 @@ function simulateLifecycle(current: Conditions, previous: Conditions): void {
     current.cameraPermission !== previous.cameraPermission ||
     current.locationPermission !== previous.locationPermission
   ) {
-    simulateVisitToSettings();
+    simulateBackgrounding();
   }
 }
 

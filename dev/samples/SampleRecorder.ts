@@ -7,32 +7,18 @@ import { SLOT_KEYS, type SlotKey } from '../../src/domain/slots';
 import type { StageFieldsInput } from '../../src/domain/stageFields';
 import type { Coordinates, Photo, StageKind } from '../../src/domain/types';
 import type { ZoneKey } from '../../src/domain/zones';
-import type { ServiceContext } from '../../src/services/context';
 import { importPhoto } from '../../src/services/photos/importPhoto';
-import { savePhoto } from '../../src/services/photos/savePhoto';
 import { updatePhotoNote } from '../../src/services/photos/updatePhotoNote';
 import { createRental } from '../../src/services/rentals/createRental';
-import { finishPhotoSet } from '../../src/services/stages/finishPhotoSet';
 import { updateStageDetails } from '../../src/services/stages/updateStageDetails';
-import { requestTimestamp } from '../../src/services/timestamps/requestTimestamp';
-import { waitForTimestamps } from '../../src/services/timestamps/waitForTimestamps';
-import type { FakeFilePicker } from '../../test/fakes/fakeFilePicker';
 import { listSamplePhotos } from '../node/samplePhotos';
 import { drawScene } from '../scenes/drawScene';
-import type { ManualClock } from '../shared/manualClock';
+import { finishWithTimestamp, type SampleDevice, saveCameraPhoto } from './sampleDevice';
 
 const PHOTO_SIZES = {
   landscape: { width: 1280, height: 960 },
   portrait: { width: 960, height: 1280 },
 };
-const SHOT_INTERVAL_MS = 13_000;
-const LOCATION_ACCURACY_M = 7;
-
-export interface SampleDevice {
-  context: ServiceContext;
-  clock: ManualClock;
-  filePicker: FakeFilePicker;
-}
 
 interface SampleCar {
   fields: RentalFieldsInput;
@@ -127,35 +113,13 @@ export class SampleRecorder {
   }
 
   /** Finishes the open photo set and has it timestamped. */
-  async finish(stageKind: StageKind): Promise<void> {
-    const { context, clock } = this.device;
-    const { rentalId } = this;
-    clock.advance(SHOT_INTERVAL_MS);
-    const { photoSetId } = await finishPhotoSet(context, {
-      rentalId,
-      stageKind,
-      isTimestampRequested: true,
-    });
-    await requestTimestamp(context, { rentalId, photoSetId });
-    await waitForTimestamps(context);
+  finish(stageKind: StageKind): Promise<void> {
+    return finishWithTimestamp(this.device, this.rentalId, stageKind);
   }
 
   private savePhoto(stageKind: StageKind, target: PhotoTarget, temporaryPath: string) {
-    const { context, clock } = this.device;
-    clock.advance(SHOT_INTERVAL_MS);
-    const now = clock.now();
-    return savePhoto(context, {
-      rentalId: this.rentalId,
-      stageKind,
-      target,
-      temporaryPath,
-      capturedAt: now.toISOString(),
-      location: {
-        ...this.car.location,
-        accuracyM: LOCATION_ACCURACY_M,
-        measuredAtMs: now.getTime(),
-      },
-    });
+    const destination = { rentalId: this.rentalId, stageKind, target };
+    return saveCameraPhoto(this.device, destination, temporaryPath, this.car.location);
   }
 
   /** Writes the photo that a camera would deliver and returns its temporary path. */

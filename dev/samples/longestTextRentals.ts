@@ -6,7 +6,8 @@ import {
 } from '../../src/domain/limits';
 import { GUIDED_SLOT_KEYS } from '../../src/domain/slots';
 import { SIMULATED_COORDINATES } from '../shared/deviceStandIns';
-import { type SampleDevice, SampleRecorder } from './SampleRecorder';
+import type { SampleDevice } from './sampleDevice';
+import { SampleRecorder } from './SampleRecorder';
 import { getSampleDate, getSampleTime } from './sampleTimes';
 
 const SHOT_COUNT = 4;

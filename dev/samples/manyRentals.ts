@@ -1,5 +1,6 @@
 import { SIMULATED_COORDINATES } from '../shared/deviceStandIns';
-import { type SampleDevice, SampleRecorder } from './SampleRecorder';
+import type { SampleDevice } from './sampleDevice';
+import { SampleRecorder } from './SampleRecorder';
 import { getSampleDate, getSampleTime } from './sampleTimes';
 
 const RENTAL_COUNT = 500;

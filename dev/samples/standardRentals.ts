@@ -4,7 +4,8 @@ import { GUIDED_SLOT_KEYS } from '../../src/domain/slots';
 import { buyProduct } from '../../src/services/purchases/buyProduct';
 import { unlockRental } from '../../src/services/purchases/unlockRental';
 import { SIMULATED_COORDINATES } from '../shared/deviceStandIns';
-import { type SampleDevice, SampleRecorder } from './SampleRecorder';
+import type { SampleDevice } from './sampleDevice';
+import { SampleRecorder } from './SampleRecorder';
 import { getSampleDate, getSampleTime } from './sampleTimes';
 
 const RETURN_SHOT_COUNT = 14;

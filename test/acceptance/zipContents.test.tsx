@@ -1,6 +1,5 @@
-import { createHash } from 'node:crypto';
-
 import { openExport, waitForShare } from '../screens/Export/exportDriver';
+import { computeSha256 } from '../support/computeSha256';
 import { createTestServices } from '../support/createTestServices';
 import { buyAndUnlock, readPackage } from '../support/exportPackage';
 import { completeStage, createRental } from '../support/factories';
@@ -8,8 +7,8 @@ import { completeStage, createRental } from '../support/factories';
 test('check 10: the ZIP holds every original, each with the hash in manifest.json', async () => {
   const services = await createTestServices();
   const rentalId = await createRental(services);
-  const pickup = await completeStage(services, { rentalId });
-  const dropOff = await completeStage(services, { rentalId, stageKind: 'return' });
+  const pickupStage = await completeStage(services, { rentalId });
+  const returnStage = await completeStage(services, { rentalId, stageKind: 'return' });
   await buyAndUnlock(services.context, rentalId);
   const app = await openExport(services);
 
@@ -17,12 +16,10 @@ test('check 10: the ZIP holds every original, each with the hash in manifest.jso
 
   const { files } = await waitForShare(app);
   const { entries, manifest } = await readPackage(files[1].path);
-  const recomputedHashes = manifest.photos.map(({ file }) =>
-    createHash('sha256').update(entries[file]).digest('hex'),
-  );
+  const recomputedHashes = manifest.photos.map(({ file }) => computeSha256(entries[file]));
   expect(recomputedHashes).toHaveLength(44);
   expect(recomputedHashes).toEqual(manifest.photos.map(({ sha256 }) => sha256));
   expect(recomputedHashes).toEqual(
-    [...pickup.photos, ...dropOff.photos].map(({ sha256 }) => sha256),
+    [...pickupStage.photos, ...returnStage.photos].map(({ sha256 }) => sha256),
   );
 });

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { extname, join } from 'node:path';
 
 import { resolveEvidencePath } from '../../src/services/paths';
+import { computeSha256 } from '../support/computeSha256';
 import { createTestServices } from '../support/createTestServices';
 import { createRental, importPhoto } from '../support/factories';
 
@@ -42,7 +42,7 @@ test.each(entries)('$file is imported byte for byte with its metadata', async (e
   const photo = await importPhoto(services, { rentalId, path: join(PHOTO_DIRECTORY, entry.file) });
 
   const storedBytes = readFileSync(resolveEvidencePath(services.context, photo.filePath));
-  expect(createHash('sha256').update(storedBytes).digest('hex')).toBe(entry.sha256);
+  expect(computeSha256(storedBytes)).toBe(entry.sha256);
   expect(extname(photo.filePath)).toBe(EXTENSIONS[entry.mimeType]);
   expect(photo).toMatchObject({
     source: 'imported',

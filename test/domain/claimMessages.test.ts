@@ -2,27 +2,22 @@ import { createClaimMessage, createPickupMessage } from '../../src/domain/claimM
 import { deletePhoto } from '../../src/services/photos/deletePhoto';
 import { setDamageMarkListed } from '../../src/services/photos/setDamageMarkListed';
 import { updatePhotoNote } from '../../src/services/photos/updatePhotoNote';
-import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
-import { createTestServices } from '../support/createTestServices';
-import { completeStage, createRental, importPhoto, takePhoto } from '../support/factories';
+import { createRentalFixture } from '../services/rentalFixture';
+import { importPhoto, takePhoto } from '../support/factories';
 
 const FIELDS = { plate: 'KX26 TRN', agreementNumber: 'RA-1', company: 'Harbour Cars' };
 
 /** A timestamped pickup with a front view and damage on the bonnet. */
-async function setUpPickup(fields = FIELDS) {
-  const services = await createTestServices();
-  const { context } = services;
-  const rentalId = await createRental(services, fields);
-  const damagePhoto = await takePhoto(services, { rentalId, zone: 'bonnet' });
-  const slotKeys = ['exterior_front'];
-  await completeStage(services, { rentalId, slotKeys, isTimestampRequested: true });
-  const getRecord = () => getRentalRecord(context, rentalId);
-  return { services, context, rentalId, damagePhoto, getRecord };
+async function createPickupFixture(fields = FIELDS) {
+  const fixture = await createRentalFixture({ fields });
+  const damagePhoto = await fixture.takePhoto({ zone: 'bonnet' });
+  await fixture.completeStage({ isTimestampRequested: true });
+  return { ...fixture, damagePhoto };
 }
 
 describe('the claim message', () => {
   test('names the company, the zone and the rental', async () => {
-    const { getRecord } = await setUpPickup();
+    const { getRecord } = await createPickupFixture();
 
     expect(createClaimMessage(await getRecord(), 'bonnet')).toMatch(
       /^Hello Harbour Cars,\n\n.* the bonnet of Compact hatchback \(KX26 TRN, agreement RA-1\)\./,
@@ -30,13 +25,13 @@ describe('the claim message', () => {
   });
 
   test('leaves no gap where an optional field is empty', async () => {
-    const { getRecord } = await setUpPickup({});
+    const { getRecord } = await createPickupFixture({});
 
     expect(createClaimMessage(await getRecord(), 'windscreen')).not.toMatch(/null|\(\)|\n{3}/);
   });
 
   test('claims a timestamp only for the stage that has one', async () => {
-    const { services, rentalId, getRecord } = await setUpPickup();
+    const { services, rentalId, getRecord } = await createPickupFixture();
     await takePhoto(services, { rentalId, stageKind: 'return' });
 
     const message = createClaimMessage(await getRecord(), 'bonnet');
@@ -46,7 +41,7 @@ describe('the claim message', () => {
   });
 
   test('dates the photos by their own time, not by the start of their stage', async () => {
-    const { services, rentalId, getRecord } = await setUpPickup();
+    const { services, rentalId, getRecord } = await createPickupFixture();
     await takePhoto(services, { rentalId, stageKind: 'return', slotKey: 'odometer' });
     services.clock.setTime('2026-10-19T08:00:00.000Z');
     await takePhoto(services, { rentalId, stageKind: 'return' });
@@ -55,14 +50,14 @@ describe('the claim message', () => {
   });
 
   test('does not count a deleted photo', async () => {
-    const { context, rentalId, damagePhoto, getRecord } = await setUpPickup();
+    const { context, rentalId, damagePhoto, getRecord } = await createPickupFixture();
     await deletePhoto(context, { rentalId, photoId: damagePhoto.id });
 
     expect(createClaimMessage(await getRecord(), 'bonnet')).toContain('- 1 photo from pickup');
   });
 
   test('states a pickup mark and its listing', async () => {
-    const { context, rentalId, damagePhoto, getRecord } = await setUpPickup();
+    const { context, rentalId, damagePhoto, getRecord } = await createPickupFixture();
     const { damageMarkId } = damagePhoto;
     await setDamageMarkListed(context, { rentalId, damageMarkId, isListed: true });
 
@@ -72,7 +67,7 @@ describe('the claim message', () => {
   });
 
   test('never dates an addendum to pickup', async () => {
-    const { services, rentalId, getRecord } = await setUpPickup();
+    const { services, rentalId, getRecord } = await createPickupFixture();
     await takePhoto(services, { rentalId, zone: 'roof' });
 
     const message = createClaimMessage(await getRecord(), 'roof');
@@ -82,14 +77,14 @@ describe('the claim message', () => {
   });
 
   test('says when a photo was imported', async () => {
-    const { services, rentalId, getRecord } = await setUpPickup();
+    const { services, rentalId, getRecord } = await createPickupFixture();
     await importPhoto(services, { rentalId, stageKind: 'return' });
 
     expect(createClaimMessage(await getRecord(), 'bonnet')).toContain('1 photo labelled Imported');
   });
 
   test('does not judge whether damage is new', async () => {
-    const { getRecord } = await setUpPickup();
+    const { getRecord } = await createPickupFixture();
 
     expect(createClaimMessage(await getRecord(), 'bonnet')).not.toMatch(
       /\b(new|already|existing|caused|fault|proves?)\b/i,
@@ -98,7 +93,7 @@ describe('the claim message', () => {
 });
 
 test('the pickup message lists only the marks of pickup, with their notes', async () => {
-  const { services, context, rentalId, damagePhoto, getRecord } = await setUpPickup();
+  const { services, context, rentalId, damagePhoto, getRecord } = await createPickupFixture();
   await updatePhotoNote(context, { rentalId, photoId: damagePhoto.id, note: 'Stone chip' });
   await takePhoto(services, { rentalId, stageKind: 'return', zone: 'roof' });
 

@@ -9,7 +9,7 @@ const clock = {
     date >= new Date('2026-03-08T07:00Z') && date < new Date('2026-11-01T06:00Z') ? -240 : -300,
 };
 
-function resolve(dateTimeOriginal, offsetTimeOriginal = null) {
+function resolveTime(dateTimeOriginal, offsetTimeOriginal = null) {
   return resolveImportTime({ dateTimeOriginal, offsetTimeOriginal }, clock);
 }
 
@@ -18,7 +18,7 @@ test.each([
   ['-03:30', '2026-07-10T18:46:55.000Z', -210],
   ['-00:00', '2026-07-10T15:16:55.000Z', 0],
 ])('the EXIF offset %s is applied and kept', (offset, capturedAt, utcOffsetMinutes) => {
-  expect(resolve('2026:07:10 15:16:55', offset)).toEqual({
+  expect(resolveTime('2026:07:10 15:16:55', offset)).toEqual({
     capturedAt,
     utcOffsetMinutes,
     timeSource: 'exif',
@@ -28,7 +28,7 @@ test.each([
 test.each([null, '   :  ', '+25:00'])(
   'with the offset %j, the device’s offset on that date is assumed',
   (offset) => {
-    expect(resolve('2026:07:10 15:16:55', offset)).toEqual({
+    expect(resolveTime('2026:07:10 15:16:55', offset)).toEqual({
       capturedAt: '2026-07-10T19:16:55.000Z',
       utcOffsetMinutes: -240,
       timeSource: 'exifAssumedOffset',
@@ -37,7 +37,7 @@ test.each([null, '   :  ', '+25:00'])(
 );
 
 test('a time just after the clocks went forward gets the new offset', () => {
-  expect(resolve('2026:03:08 03:30:00').capturedAt).toBe('2026-03-08T07:30:00.000Z');
+  expect(resolveTime('2026:03:08 03:30:00').capturedAt).toBe('2026-03-08T07:30:00.000Z');
 });
 
 test.each([
@@ -47,13 +47,13 @@ test.each([
   '2026:07:10 15:06',
   '2026:07:10 15:06:00.123\0',
 ])('the non-standard date %j is read', (text) => {
-  expect(resolve(text, '+00:00').capturedAt).toBe('2026-07-10T15:06:00.000Z');
+  expect(resolveTime(text, '+00:00').capturedAt).toBe('2026-07-10T15:06:00.000Z');
 });
 
 test.each([null, '', '    :  :     :  :  ', '0000:00:00 00:00:00', '2026:02:30 10:00:00', 'soon'])(
   'the date %j gives the import time',
   (text) => {
-    expect(resolve(text, '+02:00')).toEqual({
+    expect(resolveTime(text, '+02:00')).toEqual({
       capturedAt: NOW,
       utcOffsetMinutes: -300,
       timeSource: 'importTime',

@@ -10,7 +10,7 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 40 };
 
 const createMarks = (zone, count) => Array.from({ length: count }, () => ({ zone }));
 
-const anyMarks = fc.array(fc.record({ zone: fc.constantFrom(...ZONE_KEYS) }), {
+const marksArbitrary = fc.array(fc.record({ zone: fc.constantFrom(...ZONE_KEYS) }), {
   maxLength: 60,
   size: 'max',
 });
@@ -83,14 +83,17 @@ describe('getMarkPositions', () => {
 
   test('never overlaps marks', () => {
     fc.assert(
-      fc.property(anyMarks, (marks) => listOverlappingMarks(getMarkPositions(marks)).length === 0),
+      fc.property(
+        marksArbitrary,
+        (marks) => listOverlappingMarks(getMarkPositions(marks)).length === 0,
+      ),
       PROPERTY_OPTIONS,
     );
   });
 
   test('keeps every mark whole inside the diagram', () => {
     fc.assert(
-      fc.property(anyMarks, (marks) =>
+      fc.property(marksArbitrary, (marks) =>
         getMarkPositions(marks).every((mark) => isInside(mark, DIAGRAM_AREA, mark.radius)),
       ),
       PROPERTY_OPTIONS,

@@ -54,13 +54,13 @@ test.each([
   ['different cities', LISBON, PORTO],
   ['different continents', LISBON, { lat: -33.9399, lon: 151.1753 }],
   ['either side of the 180th meridian', { lat: -16.8, lon: 179.9 }, { lat: -16.7, lon: -179.9 }],
-])('the view shows a pickup and a return in %s', async (_name, pickup, dropOff) => {
+])('the view shows a pickup and a return in %s', async (_name, pickupLocation, returnLocation) => {
   const { view } = await getRequest([
-    { ...pickup, stageKind: 'pickup' },
-    { ...dropOff, stageKind: 'return' },
+    { ...pickupLocation, stageKind: 'pickup' },
+    { ...returnLocation, stageKind: 'return' },
   ]);
 
-  const points = [projectToImage(pickup, view), projectToImage(dropOff, view)];
+  const points = [projectToImage(pickupLocation, view), projectToImage(returnLocation, view)];
   expect(Math.max(...points.map(({ x }) => Math.abs(x - 300)))).toBeLessThan(250);
   expect(Math.max(...points.map(({ y }) => Math.abs(y - 200)))).toBeLessThan(150);
   expect(Math.hypot(points[0].x - points[1].x, points[0].y - points[1].y)).toBeGreaterThan(250);

@@ -29,7 +29,7 @@ interface FakeBillingOptions {
   onAccountChange?: (account: StoreAccount) => void;
 }
 
-export const FAKE_PRODUCTS: StoreProduct[] = [
+const FAKE_PRODUCTS: StoreProduct[] = [
   { productId: 'pack1', localizedPrice: '£2.99' },
   { productId: 'pack3', localizedPrice: '£5.99' },
   { productId: 'lifetime', localizedPrice: '£14.99' },

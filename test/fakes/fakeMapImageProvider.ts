@@ -14,7 +14,7 @@ interface FakeMapOptions {
 }
 
 /** 120 × 80 pixels of one colour. */
-export const FAKE_MAP_PNG = Uint8Array.from(
+const FAKE_MAP_PNG = Uint8Array.from(
   atob(
     'iVBORw0KGgoAAAANSUhEUgAAAHgAAABQCAMAAADlRUG7AAAAA1BMVEXf6Ng/AGzVAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAIElEQVRo3u3BMQEAAADCoPVPbQ0PoAAAAAAAAAAAAHgwJdAAAccQSrUAAAAASUVORK5CYII=',
   ),

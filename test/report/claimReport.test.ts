@@ -1,4 +1,3 @@
-import { getClaimPhotos } from '../../src/domain/claimPhotos';
 import { addAddendum, addPhoto, createCompleteRecord, createRecord } from './recordBuilder';
 import { countImages, countOccurrences, findMisplacedText, renderReport } from './renderReport';
 
@@ -26,7 +25,15 @@ describe('the claim report of a complete rental', () => {
   test('has the full hashes of those photos and no others', () => {
     const listedPhotos = record.photos.filter(({ sha256 }) => report.text.includes(sha256));
 
-    expect(new Set(listedPhotos)).toEqual(new Set(getClaimPhotos(record, ZONE)));
+    expect(listedPhotos.map(({ photoSetId, slotKey }) => `${photoSetId} ${slotKey}`)).toEqual([
+      'pickup exterior_front_left',
+      'pickup exterior_left',
+      'pickup exterior_rear_left',
+      'pickup damage',
+      'return exterior_front_left',
+      'return exterior_left',
+      'return exterior_rear_left',
+    ]);
   });
 
   test('gives the timestamp beside each photo', () => {

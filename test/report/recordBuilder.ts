@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { GUIDED_SLOT_KEYS, type SlotKey } from '../../src/domain/slots';
 import type {
   DamageMark,
@@ -12,6 +10,7 @@ import type {
   Timestamp,
 } from '../../src/domain/types';
 import type { ZoneKey } from '../../src/domain/zones';
+import { computeSha256 } from '../support/computeSha256';
 
 // Builds records in memory, so that report tests need no database and no original files.
 
@@ -21,10 +20,6 @@ const SECONDS_BETWEEN_PHOTOS = 20;
 
 function addSeconds(instant: string, seconds: number) {
   return new Date(Date.parse(instant) + seconds * 1000).toISOString();
-}
-
-function computeSha256(text: string) {
-  return createHash('sha256').update(text).digest('hex');
 }
 
 function createStage(kind: StageKind): Stage {

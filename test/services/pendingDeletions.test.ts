@@ -13,7 +13,7 @@ async function createFileCommit() {
     services,
     writeFiles,
     hasFile: () => existsSync(absolutePath),
-    run: (overrides?) =>
+    runCommit: (overrides?) =>
       writeFilesThenCommit(services.context, {
         path: toEvidencePath('token.tsr'),
         writeFiles,
@@ -24,8 +24,8 @@ async function createFileCommit() {
 }
 
 test('a committed file survives a relaunch', async () => {
-  const { services, run, hasFile } = await createFileCommit();
-  await run();
+  const { services, runCommit, hasFile } = await createFileCommit();
+  await runCommit();
 
   await services.relaunch();
 
@@ -33,17 +33,19 @@ test('a committed file survives a relaunch', async () => {
 });
 
 test('a file whose commit fails is removed at once', async () => {
-  const { run, hasFile } = await createFileCommit();
+  const { runCommit, hasFile } = await createFileCommit();
 
-  await expect(run({ commit: () => Promise.reject(new Error('EIO')) })).rejects.toThrow('EIO');
+  await expect(runCommit({ commit: () => Promise.reject(new Error('EIO')) })).rejects.toThrow(
+    'EIO',
+  );
 
   expect(hasFile()).toBe(false);
 });
 
 test('a file whose process dies before the commit is removed at launch', async () => {
-  const { services, run, writeFiles, hasFile } = await createFileCommit();
+  const { services, runCommit, writeFiles, hasFile } = await createFileCommit();
   await new Promise((onWritten) => {
-    run({ writeFiles: () => new Promise(() => writeFiles().then(onWritten)) });
+    runCommit({ writeFiles: () => new Promise(() => writeFiles().then(onWritten)) });
   });
 
   await services.relaunch();

@@ -16,9 +16,9 @@ export function listFiles(directory) {
 }
 
 /** Opens the services with one new rental, and binds the factories to it. */
-export async function createRentalFixture(options?) {
-  const services = await createTestServices(options);
-  const rentalId = await factories.createRental(services);
+export async function createRentalFixture({ fields, ...platformOptions } = {}) {
+  const services = await createTestServices(platformOptions);
+  const rentalId = await factories.createRental(services, fields);
   const { files } = services.platform;
   const bindFactory = (factory) => (input?) => factory(services, { rentalId, ...input });
 

@@ -20,8 +20,8 @@ import { createFakeMapImageProvider } from '../fakes/fakeMapImageProvider';
 import { createFakeShareSheet } from '../fakes/fakeShareSheet';
 import { registerCleanup } from './cleanup';
 
-export const TEST_START_TIME = '2026-10-12T08:00:00.000Z';
-export const TEST_UTC_OFFSET_MINUTES = 60;
+const TEST_START_TIME = '2026-10-12T08:00:00.000Z';
+const TEST_UTC_OFFSET_MINUTES = 60;
 
 export interface TestPlatformOptions extends Partial<ServicePlatform> {
   conditions?: Partial<Conditions>;

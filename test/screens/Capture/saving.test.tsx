@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createRentalFixture } from '../../services/rentalFixture';
+import { computeSha256 } from '../../support/computeSha256';
 import { createJpegFile } from '../../support/factories';
 import { createCaptureRental, findHeading, openCapture, waitForShutter } from './captureDriver';
 
@@ -21,9 +21,7 @@ describe('a failed write', () => {
     'is retried with the same photo after %j',
     async (fault) => {
       const app = await failFirstSave(fault);
-      const sha256 = createHash('sha256')
-        .update(readFileSync(app.camera.photoPaths[0]))
-        .digest('hex');
+      const sha256 = computeSha256(readFileSync(app.camera.photoPaths[0]));
       app.conditions.update({ storage: 'normal', database: 'normal' });
 
       await app.pressButton('Retry saving');

@@ -1,14 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
-import { listFiles } from '../../../dev/node/nodeFileStorage';
 import { DEFAULT_EXPORT_OPTIONS } from '../../../src/domain/exportOptions';
 import { getExportPaths } from '../../../src/services/exports/exportFiles';
 import { exportRental } from '../../../src/services/exports/exportRental';
-import { getRentalRecord } from '../../../src/services/rentals/getRentalRecord';
-import { createTestServices } from '../../support/createTestServices';
 import { buyAndUnlock } from '../../support/exportPackage';
-import { completeStage, createRental } from '../../support/factories';
 import { readPdf } from '../../support/readPdf';
+import { createRentalFixture } from '../rentalFixture';
 
 export const GPS_EXIF = {
   IFD3: {
@@ -25,25 +22,19 @@ export async function setUpRental({
   isTimestampRequested = false,
   ...platformOptions
 } = {}) {
-  const services = await createTestServices(platformOptions);
-  const { context } = services;
-  const rentalId = await createRental(services);
+  const fixture = await createRentalFixture(platformOptions);
+  const { context, rentalId } = fixture;
   const slotKeys = ['exterior_front', 'exterior_rear'];
-  const { photos } = await completeStage(services, { rentalId, slotKeys, isTimestampRequested });
+  const { photos } = await fixture.completeStage({ slotKeys, isTimestampRequested });
   if (isUnlocked) {
     await buyAndUnlock(context, rentalId);
   }
   await context.backgroundTasks.waitUntilIdle();
 
   return {
-    services,
-    context,
-    rentalId,
+    ...fixture,
     photos,
-    getRecord: () => getRentalRecord(context, rentalId),
-    listCacheFiles: () => listFiles(services.platform.files.cacheDirectory),
-    getEvidencePath: (relativePath) =>
-      `${services.platform.files.evidenceDirectory}/${relativePath}`,
+    getEvidencePath: fixture.resolvePath,
     readPdfOf: async (result) =>
       readPdf(await readFile(getExportPaths(context, result.export).pdfPath)),
     runExport: ({ options, ...input } = {}) =>

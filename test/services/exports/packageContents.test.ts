@@ -1,17 +1,15 @@
-import { createHash } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import sharp from 'sharp';
 
 import { restorePackage } from '../../../src/services/packages/restorePackage';
 import { deletePhoto } from '../../../src/services/photos/deletePhoto';
 import { updatePhotoNote } from '../../../src/services/photos/updatePhotoNote';
+import { computeSha256 } from '../../support/computeSha256';
 import { createTemporaryDirectory } from '../../support/createTestPlatform';
 import { createTestServices } from '../../support/createTestServices';
 import { exportPackage } from '../../support/exportPackage';
 import { createJpegFile, finishStage, importPhoto, takePhoto } from '../../support/factories';
 import { setUpRental } from './exportSetup';
-
-const computeSha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 test('the ZIP holds the report, manifests, originals, timestamp files and instructions', async () => {
   const { context, rentalId } = await setUpRental({ isTimestampRequested: true });

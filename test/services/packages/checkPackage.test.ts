@@ -2,10 +2,10 @@ import { readdirSync } from 'node:fs';
 
 import { checkPackage } from '../../../src/services/packages/checkPackage';
 import { readGenTime } from '../../evidence/timestamp/opensslAuthority';
+import { computeSha256 } from '../../support/computeSha256';
 import { createTestServices } from '../../support/createTestServices';
 import {
   alterLastByte,
-  computeSha256,
   editManifest,
   exportSampleRental,
   omitEntry,

@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
 import { zipSync } from 'fflate';
 
 import { deletePhoto } from '../../../src/services/photos/deletePhoto';
 import { getRentalRecord } from '../../../src/services/rentals/getRentalRecord';
+import { computeSha256 } from '../../support/computeSha256';
 import { createTemporaryDirectory } from '../../support/createTestPlatform';
 import { createTestServices } from '../../support/createTestServices';
 import { exportPackage } from '../../support/exportPackage';
@@ -30,8 +30,6 @@ export async function exportSampleRental(exportOptions = {}) {
   const { entries, manifest } = await exportPackage(services.context, rentalId, exportOptions);
   return { entries, manifest, record: await getRentalRecord(services.context, rentalId) };
 }
-
-export const computeSha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 export const toBytes = (text) => Uint8Array.from(Buffer.from(text));
 

@@ -3,11 +3,11 @@ import { setDamageMarkListed } from '../../../src/services/photos/setDamageMarkL
 import { createRental } from '../../support/factories';
 import { createRentalFixture } from '../rentalFixture';
 
-function remove({ context, rentalId }, photo) {
+function deleteRentalPhoto({ context, rentalId }, photo) {
   return deletePhoto(context, { rentalId, photoId: photo.id });
 }
 
-function listOnSheet({ context, rentalId }, { damageMarkId }) {
+function setMarkListed({ context, rentalId }, { damageMarkId }) {
   return setDamageMarkListed(context, { rentalId, damageMarkId, isListed: true });
 }
 
@@ -56,7 +56,7 @@ test('an emptied mark of an open set disappears, and the others keep their numbe
   const photo = await fixture.takePhoto({ zone: 'bonnet' });
   await fixture.takePhoto({ zone: 'roof' });
 
-  await remove(fixture, photo);
+  await deleteRentalPhoto(fixture, photo);
 
   expect(await getMarks(fixture)).toMatchObject([{ number: 2, zone: 'roof' }]);
 });
@@ -66,7 +66,7 @@ test('an emptied mark of a finished set remains', async () => {
   const photo = await fixture.takePhoto({ zone: 'bonnet' });
   await fixture.finishStage();
 
-  await remove(fixture, photo);
+  await deleteRentalPhoto(fixture, photo);
 
   expect(await getMarks(fixture)).toMatchObject([{ number: 1 }]);
 });
@@ -78,7 +78,7 @@ test('a mark whose addendum disappears moves to the set that still shows it', as
   const { damageMarkId } = addedPhoto;
   const { photoSetId } = await fixture.takePhoto({ stageKind: 'return', damageMarkId });
 
-  await remove(fixture, addedPhoto);
+  await deleteRentalPhoto(fixture, addedPhoto);
 
   expect(await getMarks(fixture)).toMatchObject([{ id: damageMarkId, photoSetId }]);
 });
@@ -86,7 +86,7 @@ test('a mark whose addendum disappears moves to the set that still shows it', as
 test('a pickup mark can be listed on the check-out sheet', async () => {
   const fixture = await createRentalFixture();
 
-  await listOnSheet(fixture, await fixture.takePhoto({ zone: 'bonnet' }));
+  await setMarkListed(fixture, await fixture.takePhoto({ zone: 'bonnet' }));
 
   expect(await getMarks(fixture)).toMatchObject([{ isListedOnCheckOutSheet: true }]);
 });
@@ -96,7 +96,7 @@ test('a return mark cannot be listed on the check-out sheet', async () => {
   await fixture.completeStage();
   const photo = await fixture.takePhoto({ stageKind: 'return', zone: 'bonnet' });
 
-  await expect(listOnSheet(fixture, photo)).rejects.toMatchObject({
+  await expect(setMarkListed(fixture, photo)).rejects.toMatchObject({
     code: 'damageMarkNotFromPickup',
   });
 });

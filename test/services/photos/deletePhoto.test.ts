@@ -3,7 +3,7 @@ import { deletePhoto } from '../../../src/services/photos/deletePhoto';
 import { createRental } from '../../support/factories';
 import { createRentalFixture } from '../rentalFixture';
 
-function remove({ context, rentalId }, photo) {
+function deleteRentalPhoto({ context, rentalId }, photo) {
   return deletePhoto(context, { rentalId, photoId: photo.id });
 }
 
@@ -13,7 +13,7 @@ describe('in an open set', () => {
     const photo = await fixture.takePhoto();
     await fixture.context.backgroundTasks.waitUntilIdle();
 
-    await remove(fixture, photo);
+    await deleteRentalPhoto(fixture, photo);
 
     expect(await fixture.getRecord()).toMatchObject({ photos: [], events: [] });
     expect(await fixture.listEvidenceFiles()).toEqual([]);
@@ -24,7 +24,7 @@ describe('in an open set', () => {
     await fixture.completeStage();
     const expectedRecord = await fixture.getRecord();
 
-    await remove(fixture, await fixture.takePhoto({ stageKind: 'return' }));
+    await deleteRentalPhoto(fixture, await fixture.takePhoto({ stageKind: 'return' }));
 
     expect(await fixture.getRecord()).toEqual(expectedRecord);
   });
@@ -33,7 +33,7 @@ describe('in an open set', () => {
     const fixture = await createRentalFixture();
     await fixture.takePhoto();
 
-    await remove(fixture, await fixture.takePhoto());
+    await deleteRentalPhoto(fixture, await fixture.takePhoto());
 
     expect((await fixture.getRecord()).stages.pickup.status).toBe('inProgress');
   });
@@ -46,7 +46,7 @@ describe('in an open set', () => {
     await fixture.takePhoto();
     const retake = await fixture.takePhoto();
 
-    await remove(fixture, retake);
+    await deleteRentalPhoto(fixture, retake);
 
     expect(await fixture.getRecord()).toEqual(recordBefore);
     expect(await fixture.listEvidenceFiles()).toEqual(filesBefore);
@@ -57,7 +57,7 @@ describe('in an open set', () => {
     await fixture.completeStage();
     await fixture.takePhoto({ slotKey: 'odometer' });
 
-    await remove(fixture, await fixture.takePhoto());
+    await deleteRentalPhoto(fixture, await fixture.takePhoto());
 
     expect((await fixture.getRecord()).photoSets).toHaveLength(3);
   });
@@ -70,7 +70,7 @@ describe('in a finished set', () => {
     const { id, slotKey, sha256, capturedAt } = photos[0];
     const { photoSets } = await fixture.getRecord();
 
-    await remove(fixture, photos[0]);
+    await deleteRentalPhoto(fixture, photos[0]);
 
     expect(await fixture.getRecord()).toMatchObject({
       photoSets,
@@ -82,7 +82,7 @@ describe('in a finished set', () => {
     const fixture = await createRentalFixture();
     const { photos } = await fixture.completeStage();
 
-    await remove(fixture, photos[0]);
+    await deleteRentalPhoto(fixture, photos[0]);
 
     expect((await fixture.getRecord()).photos).toMatchObject([{ filePath: null, lat: null }]);
     expect(await fixture.listEvidenceFiles()).toEqual([]);
@@ -92,7 +92,10 @@ describe('in a finished set', () => {
     const fixture = await createRentalFixture();
     const { photos } = await fixture.completeStage({ slotKeys: ['odometer'] });
 
-    await Promise.all([remove(fixture, photos[0]), remove(fixture, photos[0])]);
+    await Promise.all([
+      deleteRentalPhoto(fixture, photos[0]),
+      deleteRentalPhoto(fixture, photos[0]),
+    ]);
 
     expect((await fixture.getRecord()).events.slice(2)).toMatchObject([
       { type: 'photoDeleted', detail: 'Pickup · Odometer' },
@@ -106,7 +109,7 @@ test('cached exports, which hold copies of the photo, are removed', async () => 
   await fixture.files.makeDirectory(exportDirectory);
   await fixture.files.writeBytes(`${exportDirectory}/package.zip`, Uint8Array.of(1));
 
-  await remove(fixture, await fixture.takePhoto());
+  await deleteRentalPhoto(fixture, await fixture.takePhoto());
 
   expect(await fixture.listCacheFiles()).toEqual([]);
 });
@@ -115,7 +118,7 @@ test('a photo is not deleted through another rental', async () => {
   const fixture = await createRentalFixture();
   const photo = await fixture.takePhoto();
 
-  await remove({ ...fixture, rentalId: await createRental(fixture.services) }, photo);
+  await deleteRentalPhoto({ ...fixture, rentalId: await createRental(fixture.services) }, photo);
 
   expect((await fixture.getRecord()).photos).toEqual([photo]);
 });

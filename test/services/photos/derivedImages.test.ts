@@ -11,7 +11,11 @@ async function createPhoto(path?) {
   const fixture = await createRentalFixture();
   const photo = await fixture.takePhoto({ path });
   await fixture.context.backgroundTasks.waitUntilIdle();
-  return { ...fixture, photo, ensure: (size) => ensureDerivedImage(fixture.context, photo, size) };
+  return {
+    ...fixture,
+    photo,
+    ensureImage: (size) => ensureDerivedImage(fixture.context, photo, size),
+  };
 }
 
 test('a save builds the thumbnail and the rendition in the background', async () => {
@@ -29,11 +33,11 @@ test.each([
   ['rendition', 1024],
   ['large', 2000],
 ])('a %s is upright and %d px long', async (size, height) => {
-  const { ensure } = await createPhoto(
+  const { ensureImage } = await createPhoto(
     await createJpegFile({ width: 2100, height: 100, orientation: 6 }),
   );
 
-  expect((await sharp(await ensure(size)).metadata()).height).toBe(height);
+  expect((await sharp(await ensureImage(size)).metadata()).height).toBe(height);
 });
 
 test('the rendition of an incompressible photo is stepped down to 100 KB', async () => {
@@ -42,33 +46,33 @@ test('the rendition of an incompressible photo is stepped down to 100 KB', async
   await sharp(randomBytes(1024 * 1024 * 3), { raw })
     .jpeg()
     .toFile(path);
-  const { ensure } = await createPhoto(path);
+  const { ensureImage } = await createPhoto(path);
 
-  expect(readFileSync(await ensure('rendition')).length).toBeLessThanOrEqual(100_000);
+  expect(readFileSync(await ensureImage('rendition')).length).toBeLessThanOrEqual(100_000);
 });
 
 test('a missing thumbnail is rebuilt', async () => {
-  const { ensure } = await createPhoto();
-  rmSync(await ensure('thumbnail'));
+  const { ensureImage } = await createPhoto();
+  rmSync(await ensureImage('thumbnail'));
 
-  expect((await sharp(await ensure('thumbnail')).metadata()).format).toBe('jpeg');
+  expect((await sharp(await ensureImage('thumbnail')).metadata()).format).toBe('jpeg');
 });
 
 test('concurrent and later callers share one resize', async () => {
-  const { ensure, context } = await createPhoto();
+  const { ensureImage, context } = await createPhoto();
   const resizeToJpeg = jest.spyOn(context.platform.imageResizer, 'resizeToJpeg');
 
-  await Promise.all([ensure('large'), ensure('large')]);
-  await ensure('large');
+  await Promise.all([ensureImage('large'), ensureImage('large')]);
+  await ensureImage('large');
 
   expect(resizeToJpeg).toHaveBeenCalledTimes(1);
 });
 
 test('a full disk is an error and not an undecodable photo', async () => {
-  const { ensure, services } = await createPhoto();
+  const { ensureImage, services } = await createPhoto();
   services.conditions.update({ storage: 'full' });
 
-  await expect(ensure('large')).rejects.toMatchObject({ code: 'storageFull' });
+  await expect(ensureImage('large')).rejects.toMatchObject({ code: 'storageFull' });
 });
 
 test('the URI of the original loads the original', async () => {

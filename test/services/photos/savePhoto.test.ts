@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, truncateSync } from 'node:fs';
 
 import { discardTemporaryPhoto } from '../../../src/services/photos/discardTemporaryPhoto';
 import { savePhoto } from '../../../src/services/photos/savePhoto';
 import { updateSettings } from '../../../src/services/settings/updateSettings';
+import { computeSha256 } from '../../support/computeSha256';
 import { createJpegFile } from '../../support/factories';
 import { createRentalFixture } from '../rentalFixture';
 
@@ -15,7 +15,7 @@ describe('the original', () => {
     const photo = await fixture.takePhoto({ path });
 
     expect(readFileSync(fixture.resolvePath(photo.filePath))).toEqual(readFileSync(path));
-    expect(photo.sha256).toBe(createHash('sha256').update(readFileSync(path)).digest('hex'));
+    expect(photo.sha256).toBe(computeSha256(readFileSync(path)));
   });
 
   test('is recorded with its stored size and orientation', async () => {

@@ -2,7 +2,7 @@ import { deletePhoto } from '../../../src/services/photos/deletePhoto';
 import { undoReplacement } from '../../../src/services/photos/undoReplacement';
 import { createRentalFixture } from '../rentalFixture';
 
-function undo({ context, rentalId }, photo) {
+function restorePhoto({ context, rentalId }, photo) {
   return undoReplacement(context, { rentalId, photoId: photo.id });
 }
 
@@ -11,7 +11,7 @@ test('undo swaps a photo with the import that replaced it', async () => {
   const original = await fixture.takePhoto();
   const replacement = await fixture.importPhoto();
 
-  await undo(fixture, original);
+  await restorePhoto(fixture, original);
 
   expect(await fixture.getRecord()).toMatchObject({
     photos: [original],
@@ -24,7 +24,7 @@ test('a doubled undo swaps once', async () => {
   const original = await fixture.takePhoto();
   await fixture.takePhoto();
 
-  await Promise.all([undo(fixture, original), undo(fixture, original)]);
+  await Promise.all([restorePhoto(fixture, original), restorePhoto(fixture, original)]);
 
   expect((await fixture.getRecord()).photos).toEqual([original]);
 });
@@ -47,7 +47,7 @@ test('a photo can be brought back after its retake was deleted', async () => {
   const retake = await fixture.takePhoto();
   await deletePhoto(fixture.context, { rentalId: fixture.rentalId, photoId: retake.id });
 
-  await undo(fixture, original);
+  await restorePhoto(fixture, original);
 
   expect((await fixture.getRecord()).photos).toEqual([original]);
 });
@@ -57,5 +57,5 @@ test('undo is refused after Finish', async () => {
   const original = await fixture.takePhoto();
   await fixture.completeStage();
 
-  await expect(undo(fixture, original)).rejects.toMatchObject({ code: 'photoNotFound' });
+  await expect(restorePhoto(fixture, original)).rejects.toMatchObject({ code: 'photoNotFound' });
 });

@@ -4,7 +4,7 @@ import { getRentalRecord } from '../../../src/services/rentals/getRentalRecord';
 import { listRentals } from '../../../src/services/rentals/listRentals';
 import { createTestServices } from '../../support/createTestServices';
 
-async function createAndRead(context, fields) {
+async function createAndReadRecord(context, fields) {
   const { rentalId } = await createRental(context, fields);
   return getRentalRecord(context, rentalId);
 }
@@ -12,7 +12,7 @@ async function createAndRead(context, fields) {
 test('a new rental is locked, with two unstarted stages and an empty timeline', async () => {
   const { context } = await createTestServices();
 
-  const record = await createAndRead(context, { vehicleLabel: 'Compact hatchback' });
+  const record = await createAndReadRecord(context, { vehicleLabel: 'Compact hatchback' });
 
   expect(record).toMatchObject({
     rental: { vehicleLabel: 'Compact hatchback', unlocked: false, unlockedBy: null },
@@ -25,7 +25,7 @@ test('a lifetime owner’s rental is unlocked at creation', async () => {
   const { context } = await createTestServices();
   await context.database.transaction((tx) => tx.update(entitlement).set({ lifetime: true }));
 
-  const { rental } = await createAndRead(context, { vehicleLabel: 'Estate' });
+  const { rental } = await createAndReadRecord(context, { vehicleLabel: 'Estate' });
 
   expect(rental).toMatchObject({ unlocked: true, unlockedBy: 'lifetime' });
 });
@@ -35,7 +35,7 @@ test.each(["'); DROP TABLE rentals; --", '🚗'.repeat(60), 'سيارة 車'])(
   async (vehicleLabel) => {
     const { context } = await createTestServices();
 
-    const { rental } = await createAndRead(context, { vehicleLabel });
+    const { rental } = await createAndReadRecord(context, { vehicleLabel });
 
     expect(rental.vehicleLabel).toBe(vehicleLabel);
   },

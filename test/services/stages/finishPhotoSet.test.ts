@@ -1,12 +1,11 @@
-import { createHash } from 'node:crypto';
-
 import { savePhoto } from '../../../src/services/photos/savePhoto';
 import { finishPhotoSet } from '../../../src/services/stages/finishPhotoSet';
+import { computeSha256 } from '../../support/computeSha256';
 import { createRentalFixture } from '../rentalFixture';
 
 function computeExpectedHash(...sortedPhotos) {
   const lines = sortedPhotos.map((photo) => `${photo.slotKey}|${photo.sha256}|${photo.capturedAt}`);
-  return createHash('sha256').update(lines.join('\n')).digest('hex');
+  return computeSha256(lines.join('\n'));
 }
 
 function finishPickup({ context, rentalId }, isTimestampRequested = false) {

@@ -1,7 +1,7 @@
 import { skipSlot } from '../../../src/services/stages/skipSlot';
 import { createRentalFixture } from '../rentalFixture';
 
-function skip({ context, rentalId }, slotKey, stageKind = 'pickup') {
+function skipRentalSlot({ context, rentalId }, slotKey, stageKind = 'pickup') {
   return skipSlot(context, { rentalId, stageKind, slotKey });
 }
 
@@ -12,7 +12,7 @@ async function getPickupSet(fixture) {
 test('a slot skipped twice is recorded once, and capture resumes after it', async () => {
   const fixture = await createRentalFixture();
 
-  await Promise.all([skip(fixture, 'odometer'), skip(fixture, 'odometer')]);
+  await Promise.all([skipRentalSlot(fixture, 'odometer'), skipRentalSlot(fixture, 'odometer')]);
 
   expect(await getPickupSet(fixture)).toMatchObject({
     skippedSlotKeys: ['odometer'],
@@ -23,14 +23,14 @@ test('a slot skipped twice is recorded once, and capture resumes after it', asyn
 test('a skip does not start the stage', async () => {
   const fixture = await createRentalFixture();
 
-  await skip(fixture, 'odometer');
+  await skipRentalSlot(fixture, 'odometer');
 
   expect((await fixture.getRecord()).stages.pickup.status).toBe('notStarted');
 });
 
 test('a skipped slot that is then photographed is no longer skipped', async () => {
   const fixture = await createRentalFixture();
-  await skip(fixture, 'odometer');
+  await skipRentalSlot(fixture, 'odometer');
 
   await fixture.takePhoto({ slotKey: 'odometer' });
 
@@ -41,7 +41,7 @@ test('a slot that has a photo does not become skipped', async () => {
   const fixture = await createRentalFixture();
   await fixture.takePhoto({ slotKey: 'odometer' });
 
-  await skip(fixture, 'odometer');
+  await skipRentalSlot(fixture, 'odometer');
 
   expect((await getPickupSet(fixture)).skippedSlotKeys).toEqual([]);
 });
@@ -51,7 +51,7 @@ test('a skip on a finished stage changes nothing', async () => {
   await fixture.completeStage();
   const recordBefore = await fixture.getRecord();
 
-  await skip(fixture, 'odometer');
+  await skipRentalSlot(fixture, 'odometer');
 
   expect(await fixture.getRecord()).toEqual(recordBefore);
 });
@@ -59,7 +59,7 @@ test('a skip on a finished stage changes nothing', async () => {
 test('a return slot cannot be skipped before pickup is finished', async () => {
   const fixture = await createRentalFixture();
 
-  await expect(skip(fixture, 'odometer', 'return')).rejects.toMatchObject({
+  await expect(skipRentalSlot(fixture, 'odometer', 'return')).rejects.toMatchObject({
     code: 'returnBlocked',
   });
 });

@@ -1,7 +1,7 @@
 import { updateStageDetails } from '../../../src/services/stages/updateStageDetails';
 import { createRentalFixture } from '../rentalFixture';
 
-async function update({ context, rentalId, getRecord }, stageKind, fields) {
+async function updateAndReadRecord({ context, rentalId, getRecord }, stageKind, fields) {
   await updateStageDetails(context, { rentalId, stageKind, fields });
   return getRecord();
 }
@@ -9,7 +9,7 @@ async function update({ context, rentalId, getRecord }, stageKind, fields) {
 test('the form’s values are parsed and stored, the unit on the rental', async () => {
   const fixture = await createRentalFixture();
 
-  const { stages, rental } = await update(fixture, 'return', {
+  const { stages, rental } = await updateAndReadRecord(fixture, 'return', {
     odometerReading: '18,204',
     odometerUnit: 'miles',
     energyLevelPercent: '75',
@@ -28,9 +28,9 @@ test('the form’s values are parsed and stored, the unit on the rental', async 
 
 test('an omitted field keeps its value', async () => {
   const fixture = await createRentalFixture();
-  await update(fixture, 'return', { odometerReading: '10', handoverMethod: 'staff' });
+  await updateAndReadRecord(fixture, 'return', { odometerReading: '10', handoverMethod: 'staff' });
 
-  const { stages } = await update(fixture, 'return', { note: 'Clean' });
+  const { stages } = await updateAndReadRecord(fixture, 'return', { note: 'Clean' });
 
   expect(stages.return).toMatchObject({ odometerReading: 10, handoverMethod: 'staff' });
 });
@@ -38,7 +38,7 @@ test('an omitted field keeps its value', async () => {
 test('pickup has no handover method', async () => {
   const fixture = await createRentalFixture();
 
-  const { stages } = await update(fixture, 'pickup', { handoverMethod: 'staff' });
+  const { stages } = await updateAndReadRecord(fixture, 'pickup', { handoverMethod: 'staff' });
 
   expect(stages.pickup.handoverMethod).toBeNull();
 });
@@ -48,7 +48,7 @@ test('a finished stage takes a note and keeps its hash', async () => {
   await fixture.completeStage();
   const stageBefore = (await fixture.getRecord()).stages.pickup;
 
-  const { stages } = await update(fixture, 'pickup', { note: 'Raining' });
+  const { stages } = await updateAndReadRecord(fixture, 'pickup', { note: 'Raining' });
 
   expect(stages.pickup).toEqual({ ...stageBefore, note: 'Raining' });
 });
@@ -56,7 +56,9 @@ test('a finished stage takes a note and keeps its hash', async () => {
 test('a note of 2,001 characters is refused', async () => {
   const fixture = await createRentalFixture();
 
-  await expect(update(fixture, 'pickup', { note: 'a'.repeat(2001) })).rejects.toMatchObject({
+  await expect(
+    updateAndReadRecord(fixture, 'pickup', { note: 'a'.repeat(2001) }),
+  ).rejects.toMatchObject({
     code: 'invalidInput',
   });
 });

@@ -2,16 +2,16 @@ import { deleteRental } from '../../../src/services/rentals/deleteRental';
 import { requestTimestamp } from '../../../src/services/timestamps/requestTimestamp';
 import { startTimestampRetries } from '../../../src/services/timestamps/startTimestampRetries';
 import { waitForTimestamps } from '../../../src/services/timestamps/waitForTimestamps';
-import { createFinishedPickup, createScenario } from './timestampScenario';
+import { createFinishedPickup, createTimestampFixture } from './timestampFixture';
 
 describe('spacing', () => {
   async function createTwoSets() {
-    const scenario = await createScenario();
-    return { ...scenario, secondTarget: await createFinishedPickup(scenario.services) };
+    const fixture = await createTimestampFixture();
+    return { ...fixture, secondTarget: await createFinishedPickup(fixture.services) };
   }
 
   it('sends the first request at once', async () => {
-    const { services, requestAndWait } = await createScenario();
+    const { services, requestAndWait } = await createTimestampFixture();
 
     await requestAndWait();
 
@@ -79,7 +79,7 @@ describe('simultaneous triggers', () => {
   it.each(['grant', 'refuse', 'silent'])(
     'send one request to an authority set to %s',
     async (authority) => {
-      const { services, target, requestSpy } = await createScenario({ authority });
+      const { services, target, requestSpy } = await createTimestampFixture({ authority });
 
       const firstPress = requestTimestamp(services.context, target);
       const secondPress = requestTimestamp(services.context, target);
@@ -94,7 +94,9 @@ describe('simultaneous triggers', () => {
 
 describe('automatic retries', () => {
   it('grant a pending timestamp at launch', async () => {
-    const { services, requestAndWait, getTimestamp } = await createScenario({ isOnline: false });
+    const { services, requestAndWait, getTimestamp } = await createTimestampFixture({
+      isOnline: false,
+    });
     await requestAndWait();
     services.conditions.update({ isOnline: true });
 
@@ -105,7 +107,9 @@ describe('automatic retries', () => {
   });
 
   it('grant a pending timestamp when the connection returns', async () => {
-    const { services, requestAndWait, getTimestamp } = await createScenario({ isOnline: false });
+    const { services, requestAndWait, getTimestamp } = await createTimestampFixture({
+      isOnline: false,
+    });
     startTimestampRetries(services.context);
     await requestAndWait();
 
@@ -116,7 +120,7 @@ describe('automatic retries', () => {
   });
 
   it('follow a request that was lost when the connection dropped and returned', async () => {
-    const { services, requestSpy, requestAndWait, getTimestamp } = await createScenario();
+    const { services, requestSpy, requestAndWait, getTimestamp } = await createTimestampFixture();
     startTimestampRetries(services.context);
     await waitForTimestamps(services.context);
     requestSpy.mockImplementationOnce(async () => {
@@ -133,7 +137,7 @@ describe('automatic retries', () => {
   });
 
   it('send nothing for a skipped timestamp', async () => {
-    const { services, requestSpy } = await createScenario();
+    const { services, requestSpy } = await createTimestampFixture();
 
     startTimestampRetries(services.context);
     await waitForTimestamps(services.context);
@@ -142,7 +146,9 @@ describe('automatic retries', () => {
   });
 
   it('send nothing for a failed timestamp', async () => {
-    const { services, requestSpy, requestAndWait } = await createScenario({ authority: 'refuse' });
+    const { services, requestSpy, requestAndWait } = await createTimestampFixture({
+      authority: 'refuse',
+    });
     await requestAndWait();
 
     startTimestampRetries(services.context);
@@ -152,7 +158,9 @@ describe('automatic retries', () => {
   });
 
   it('stop when unsubscribed', async () => {
-    const { services, requestSpy, requestAndWait } = await createScenario({ isOnline: false });
+    const { services, requestSpy, requestAndWait } = await createTimestampFixture({
+      isOnline: false,
+    });
     const unsubscribe = startTimestampRetries(services.context);
     await requestAndWait();
 

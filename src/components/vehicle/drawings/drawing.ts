@@ -2,7 +2,7 @@ import type { Size } from '../../../domain/photoGeometry';
 import type { Rectangle } from '../../../domain/vehiclePaths';
 
 /** The landscape frame in which every drawing is made. Close-ups continue above and below it. */
-export const DRAWING_SIZE: Size = { width: 1200, height: 900 };
+const DRAWING_SIZE: Size = { width: 1200, height: 900 };
 
 /** What a part is made of. `seam`, `marking` and `guide` are open lines; the rest are areas. */
 export type PartRole =

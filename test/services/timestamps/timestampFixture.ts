@@ -11,7 +11,8 @@ export async function createFinishedPickup(services) {
   return { rentalId, photoSetId: await finishStage(services, { rentalId }) };
 }
 
-export async function createScenario(conditions = {}) {
+/** One finished pickup, with a spy on the requests that reach the authority. */
+export async function createTimestampFixture(conditions = {}) {
   const services = await createTestServices({ conditions });
   const target = await createFinishedPickup(services);
   const { timestampClient } = services.platform;

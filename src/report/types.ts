@@ -13,6 +13,8 @@ export interface ReportInput {
   isPaperworkIncluded: boolean;
   /** Photos whose original is missing or no longer matches its hash. They print as placeholders. */
   unreadablePhotoIds: string[];
+  /** Photos that are printed, but whose original the ZIP omits because it holds a location. */
+  locationOmittedPhotoIds?: string[];
   mapJpeg: Uint8Array | null;
 }
 

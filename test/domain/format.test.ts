@@ -7,6 +7,7 @@ import {
   formatUtcOffset,
   joinLabels,
   toCalendarDate,
+  joinAsList,
 } from '../../src/domain/format';
 
 const LATE_EVENING_UTC = '2026-10-12T23:30:00.000Z';
@@ -66,4 +67,12 @@ test('coordinates have five decimals', () => {
 
 test('absent labels are left out of a joined label', () => {
   expect(joinLabels('Pickup', null, '', false, 'Roof')).toBe('Pickup · Roof');
+});
+
+test.each([
+  [['a'], 'a'],
+  [['a', 'b'], 'a and b'],
+  [['a', 'b', 'c'], 'a, b and c'],
+])('the list %j reads "%s"', (items, expected) => {
+  expect(joinAsList(items)).toBe(expected);
 });

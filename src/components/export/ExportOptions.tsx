@@ -1,4 +1,5 @@
 import { listBackupOmissions } from '../../domain/exportSummary';
+import { joinAsList } from '../../domain/format';
 import { ChoiceCard, Notice, Stack } from '../ui';
 import { ExportToggles } from './ExportToggles';
 import type { ExportFlow } from './useExportFlow';
@@ -28,7 +29,7 @@ export function ExportOptions({ flow }: { flow: ExportFlow }) {
       {backupOmissions.length > 0 && (
         <Notice
           tone="info"
-          message={`This package is not a complete backup. It leaves out ${backupOmissions.join(' and ')}.`}
+          message={`This package is not a complete backup. It leaves out ${joinAsList(backupOmissions)}.`}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { getOmittedReason } from '../../domain/exportOptions';
 import { isPaperworkSlot } from '../../domain/slots';
 import type { Photo } from '../../domain/types';
 import type { ReportInput, ReportIo } from '../../report/types';
@@ -42,6 +43,11 @@ function createReportIo(job: ExportJob, pdfPath: string): ReportIo {
   };
 }
 
+function listLocationOmittedPhotoIds({ kind, photos, options }: ExportJob): string[] {
+  const isOmitted = (photo: Photo) => getOmittedReason(photo, options) === 'containsLocation';
+  return kind === 'fullPackage' ? photos.filter(isOmitted).map(({ id }) => id) : [];
+}
+
 /** The report's code and fonts load here, on first use, to keep them out of the app's launch. */
 export async function writePdf(job: ExportJob, pdfPath: string, mapJpeg: Uint8Array | null) {
   const { record, options, zone } = job;
@@ -53,6 +59,7 @@ export async function writePdf(job: ExportJob, pdfPath: string, mapJpeg: Uint8Ar
     isLocationIncluded: options.isLocationIncluded,
     isPaperworkIncluded: options.isPaperworkIncluded,
     unreadablePhotoIds: job.unreadablePhotoIds,
+    locationOmittedPhotoIds: listLocationOmittedPhotoIds(job),
     mapJpeg,
   };
   const io = createReportIo(job, pdfPath);

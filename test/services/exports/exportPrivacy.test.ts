@@ -49,6 +49,14 @@ describe('location', () => {
     expect(Object.keys(entries).filter((path) => path.startsWith('originals/return'))).toEqual([]);
   });
 
+  test('when off, the report says why that original is not in the ZIP', async () => {
+    const { context, rentalId } = await setUpLocatedImport();
+
+    const text = getAllText(await exportPackage(context, rentalId, { isLocationIncluded: false }));
+
+    expect(text).toContain('Original not in the ZIP: it holds a location');
+  });
+
   test('when off, ships that original if the renter chooses, but not its coordinates', async () => {
     const { context, rentalId } = await setUpLocatedImport();
 

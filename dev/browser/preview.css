@@ -135,3 +135,8 @@ textarea {
   color: var(--selection-text-color);
   font-size: 16px;
 }
+
+/* SVG text defaults to the system font on a phone, but to a serif font in a browser. */
+svg text {
+  font-family: system-ui, sans-serif;
+}

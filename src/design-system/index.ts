@@ -1,4 +1,5 @@
-export type { ColorName, ThemeColors } from './colors';
+export type { ColorName } from './colors';
+export * from './diagramColors';
 export * from './metrics';
 export * from './theme';
 export * from './typography';

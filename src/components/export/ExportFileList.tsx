@@ -3,9 +3,9 @@ import type { Export } from '../../domain/types';
 import type { ExportFileType } from '../../services/exports/exportFiles';
 import { Icon, type IconName, ListRow, Notice, TouchableCard } from '../ui';
 
-const FILE_DETAILS: Record<ExportFileType, { icon: IconName; title: string; use: string }> = {
-  pdf: { icon: 'document-text-outline', title: 'PDF report', use: 'To read or print' },
-  zip: { icon: 'archive-outline', title: 'ZIP package', use: 'To verify and keep' },
+const FILE_DETAILS: Record<ExportFileType, { icon: IconName; title: string; purpose: string }> = {
+  pdf: { icon: 'document-text-outline', title: 'PDF report', purpose: 'To read or print' },
+  zip: { icon: 'archive-outline', title: 'ZIP package', purpose: 'To verify and keep' },
 };
 
 interface ExportFileListProps {
@@ -21,7 +21,7 @@ export function ExportFileList({ rentalExport, fileTypes, onShare }: ExportFileL
   return (
     <>
       {fileTypes.map((fileType) => {
-        const { icon, title, use } = FILE_DETAILS[fileType];
+        const { icon, title, purpose } = FILE_DETAILS[fileType];
         const size = formatByteLength(byteLengths[fileType]);
         return (
           <TouchableCard
@@ -32,7 +32,7 @@ export function ExportFileList({ rentalExport, fileTypes, onShare }: ExportFileL
             <ListRow
               icon={icon}
               title={title}
-              subtitle={joinLabels(size, use)}
+              subtitle={joinLabels(size, purpose)}
               trailing={<Icon name="share-outline" size="large" />}
             />
           </TouchableCard>

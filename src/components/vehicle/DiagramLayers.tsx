@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { G, Line, Path } from 'react-native-svg';
 
-import { textVariants, useTheme } from '../../design-system';
-import { useDiagramColors } from '../../design-system/diagramColors';
+import { textVariants, useDiagramColors, useTheme } from '../../design-system';
 import { DIAGRAM_LABELS, DIAGRAM_PARTS } from '../../domain/vehicleDiagram';
 import type { MarkPosition } from '../../domain/vehicleMarks';
 import { ZONE_SHAPES } from '../../domain/vehicleZoneShapes';

@@ -2,8 +2,7 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Ellipse, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { useTheme } from '../../design-system';
-import { illustrationColors } from '../../design-system/diagramColors';
+import { illustrationColors, useTheme } from '../../design-system';
 import type { PartRole } from './drawings/drawing';
 import { FRONT_CORNER, FRONT_CORNER_REFLECTIONS } from './drawings/frontCorner';
 

@@ -1,15 +1,12 @@
-import { Platform } from 'react-native';
 import { Path, Text, type TextProps } from 'react-native-svg';
 
-import { useDiagramColors } from '../../design-system/diagramColors';
+import { useDiagramColors } from '../../design-system';
 import type { MarkOrigin } from '../../domain/damageMarks';
 import { getMarkFontSize, getMarkPath } from '../../domain/vehicleMarks';
 import type { Point } from '../../domain/vehiclePaths';
 
 /** From the middle of a capital letter to its baseline, as a share of the font size. */
 const BASELINE_OFFSET = 0.36;
-/** SVG text defaults to the system font on a phone, but to a serif font in a browser. */
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
 
 type CenteredTextProps = TextProps & Point & { fontSize: number };
 
@@ -22,7 +19,6 @@ export function CenteredText({ y, fill, ...props }: CenteredTextProps) {
       fill="currentColor"
       y={y + props.fontSize * BASELINE_OFFSET}
       textAnchor="middle"
-      fontFamily={FONT_FAMILY}
       fontWeight="700"
       {...props}
     />

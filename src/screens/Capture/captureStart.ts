@@ -7,6 +7,7 @@ import {
   getShotStatus,
   type Shot,
 } from '../../domain/captureShots';
+import { findDamageMark } from '../../domain/rentalRecord';
 import type { CaptureTarget } from '../../navigation/routes';
 
 export interface CaptureStart {
@@ -21,7 +22,7 @@ function findTargetShot(scope: CaptureScope, target?: CaptureTarget): Shot | und
     case 'newDamage':
       return createNewDamageShot(target.zone);
     case 'damageMark': {
-      const mark = scope.record.damageMarks.find(({ id }) => id === target.damageMarkId);
+      const mark = findDamageMark(scope.record, target.damageMarkId);
       return mark && createMarkShot(mark);
     }
     case 'paperwork': {

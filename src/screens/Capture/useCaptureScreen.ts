@@ -6,7 +6,7 @@ import type { CaptureTarget } from '../../navigation/routes';
 import { getCaptureStart } from './captureStart';
 import { useCamera } from './hooks/useCamera';
 import { useCaptureActions } from './hooks/useCaptureActions';
-import { useIsInFront } from './hooks/useIsInFront';
+import { useIsInForeground } from './hooks/useIsInForeground';
 import { useLocationFix } from './hooks/useLocationFix';
 import { useStorageWarning } from './hooks/useStorageWarning';
 
@@ -26,10 +26,10 @@ export function useCaptureScreen({ record, stageKind, target, reloadRecord }: Ca
   const [start] = useState(() => getCaptureStart(scope, target));
   const [sheet, setSheet] = useState<SheetName | null>(start.isChecklistOpen ? 'checklist' : null);
 
-  const isInFront = useIsInFront();
-  const camera = useCamera(isInFront);
+  const isInForeground = useIsInForeground();
+  const camera = useCamera(isInForeground);
   // Waiting for the camera's permission keeps the two system prompts from overlapping.
-  const location = useLocationFix(isInFront && camera.isPermitted);
+  const location = useLocationFix(isInForeground && camera.isPermitted);
   const storageWarning = useStorageWarning(record.photos.length);
   const actions = useCaptureActions({
     scope,

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { useListIndex } from '../../components/useListIndex';
 import { getComparisons } from '../../domain/comparison';
 import type { RentalRecord } from '../../domain/types';
 
@@ -7,13 +8,12 @@ export type CompareMode = 'pair' | 'slider';
 
 export function useCompareScreen(record: RentalRecord) {
   const comparisons = useMemo(() => getComparisons(record), [record]);
-  const [requestedIndex, setRequestedIndex] = useState(() =>
+  const { index, setIndex, moveBy } = useListIndex(comparisons.length, () =>
     comparisons.findIndex((comparison) => comparison.pickup ?? comparison.return),
   );
   const [mode, setMode] = useState<CompareMode>('pair');
   const [isOverviewOpen, setIsOverviewOpen] = useState(false);
-  const clampIndex = (value: number) => Math.max(0, Math.min(value, comparisons.length - 1));
-  const index = clampIndex(requestedIndex);
+
   const hasPhotos = comparisons.some((comparison) => comparison.pickup ?? comparison.return);
 
   return {
@@ -21,9 +21,9 @@ export function useCompareScreen(record: RentalRecord) {
     index,
     /** Undefined if the rental has no photos to compare. */
     comparison: hasPhotos ? comparisons[index] : undefined,
-    moveBy: (step: number) => setRequestedIndex(clampIndex(index + step)),
+    moveBy,
     selectIndex: (selectedIndex: number) => {
-      setRequestedIndex(selectedIndex);
+      setIndex(selectedIndex);
       setIsOverviewOpen(false);
     },
     mode,

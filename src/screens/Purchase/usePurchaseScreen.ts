@@ -46,9 +46,9 @@ export function usePurchaseScreen(entitlement: Entitlement, rentalId: string | u
     setNotice((current) => (current === BUY_NOTICES.pending ? BUY_NOTICES.success : current));
   }, [entitlement.packCredits, entitlement.lifetime]);
 
-  const canSpendCredit = entitlement.packCredits > 0 && lockedRentals.length > 0;
+  const hasSpendableCredit = entitlement.packCredits > 0 && lockedRentals.length > 0;
   const defaultProductId = rentalId ? 'pack1' : 'pack3';
-  const productId = chosenProductId ?? (canSpendCredit ? null : defaultProductId);
+  const productId = chosenProductId ?? (hasSpendableCredit ? null : defaultProductId);
 
   const buy = async (boughtProductId: ProductId) => {
     setNotice(null);
@@ -71,9 +71,9 @@ export function usePurchaseScreen(entitlement: Entitlement, rentalId: string | u
     /** Null while the choice is to use a credit. */
     productId,
     chooseProduct: setChosenProductId,
-    canSpendCredit,
+    hasSpendableCredit,
     lockedRentals,
-    isUnlockSheetOpen: isUnlockSheetOpen && canSpendCredit,
+    isUnlockSheetOpen: isUnlockSheetOpen && hasSpendableCredit,
     setIsUnlockSheetOpen,
     notice,
     buy,

@@ -32,8 +32,15 @@ interface StageFormViewProps {
 }
 
 function StageFormView({ record, stageKind, title }: StageFormViewProps) {
-  const { form, mutation, submit, saveFields, queriedReadings, dismissQuery, discardSheet } =
-    useStageFormScreen(record, stageKind);
+  const {
+    form,
+    mutation,
+    submit,
+    saveFields,
+    unconfirmedReadings,
+    cancelConfirmation,
+    discardSheet,
+  } = useStageFormScreen(record, stageKind);
 
   return (
     <>
@@ -63,14 +70,14 @@ function StageFormView({ record, stageKind, title }: StageFormViewProps) {
       >
         <ReadingFields form={form} record={record} stageKind={stageKind} />
       </Screen>
-      {queriedReadings && (
+      {unconfirmedReadings && (
         <ConfirmSheet
           title="Check the odometer"
-          message={`The return reading (${formatNumber(queriedReadings.return)}) is lower than the pickup reading (${formatNumber(queriedReadings.pickup)}). One of them may be mistyped.`}
+          message={`The return reading (${formatNumber(unconfirmedReadings.return)}) is lower than the pickup reading (${formatNumber(unconfirmedReadings.pickup)}). One of them may be mistyped.`}
           confirmLabel="Save anyway"
           cancelLabel="Correct it"
-          onConfirm={() => saveFields(queriedReadings.fields)}
-          onClose={dismissQuery}
+          onConfirm={() => saveFields(unconfirmedReadings.fields)}
+          onClose={cancelConfirmation}
         />
       )}
       {discardSheet}

@@ -9,17 +9,17 @@ import type { RentalRecord, StageKind } from '../../domain/types';
 import { useUpdateStageDetailsMutation } from '../../redux/endpoints/stages';
 
 /** Readings in which the return's is below the pickup's, awaiting the renter's confirmation. */
-export interface QueriedReadings {
+export interface UnconfirmedReadings {
   fields: StageFields;
   pickup: number;
   return: number;
 }
 
-function findQueriedReadings(
+function findUnconfirmedReadings(
   { stages }: RentalRecord,
   stageKind: StageKind,
   fields: StageFields,
-): QueriedReadings | null {
+): UnconfirmedReadings | null {
   const readings = { pickup: stages.pickup.odometerReading, return: stages.return.odometerReading };
   const isChanged = readings[stageKind] !== fields.odometerReading;
   readings[stageKind] = fields.odometerReading;
@@ -39,7 +39,7 @@ export function useStageFormScreen(record: RentalRecord, stageKind: StageKind) {
     mode: 'onTouched',
   });
   const [updateStageDetails, mutation] = useUpdateStageDetailsMutation();
-  const [queriedReadings, setQueriedReadings] = useState<QueriedReadings | null>(null);
+  const [unconfirmedReadings, setUnconfirmedReadings] = useState<UnconfirmedReadings | null>(null);
   const discardSheet = useDiscardGuard(form.formState.isDirty && !mutation.isSuccess);
 
   // Leaving waits for this render, in which the discard guard is off.
@@ -50,12 +50,12 @@ export function useStageFormScreen(record: RentalRecord, stageKind: StageKind) {
   }, [navigation, mutation.isSuccess]);
 
   const saveFields = (fields: StageFields) => {
-    setQueriedReadings(null);
+    setUnconfirmedReadings(null);
     return updateStageDetails({ rentalId: record.rental.id, stageKind, fields });
   };
   const submit = form.handleSubmit((fields) => {
-    const readings = findQueriedReadings(record, stageKind, fields);
-    return readings ? setQueriedReadings(readings) : saveFields(fields);
+    const readings = findUnconfirmedReadings(record, stageKind, fields);
+    return readings ? setUnconfirmedReadings(readings) : saveFields(fields);
   });
 
   return {
@@ -63,8 +63,8 @@ export function useStageFormScreen(record: RentalRecord, stageKind: StageKind) {
     mutation,
     submit,
     saveFields,
-    queriedReadings,
-    dismissQuery: () => setQueriedReadings(null),
+    unconfirmedReadings,
+    cancelConfirmation: () => setUnconfirmedReadings(null),
     discardSheet,
   };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useListIndex } from '../../components/useListIndex';
 import { getPhotoSet, getStagePhotos } from '../../domain/rentalRecord';
 import { type RentalRecord, STAGE_KINDS, type StageKind } from '../../domain/types';
 import type { ScreenProps } from '../../navigation/routes';
@@ -19,11 +20,10 @@ export function useViewerScreen(record: RentalRecord, { route }: ScreenProps<'Vi
       )
     : getStagePhotos(record, stageKind);
 
-  const [requestedIndex, setRequestedIndex] = useState(() =>
+  const { index, moveBy } = useListIndex(photos.length, () =>
     photos.findIndex(({ id }) => id === photoId),
   );
-  const clampIndex = (value: number) => Math.max(0, Math.min(value, photos.length - 1));
-  const index = clampIndex(requestedIndex);
+
   const [openSheet, setOpenSheet] = useState<'note' | 'delete' | null>(null);
 
   return {
@@ -32,7 +32,7 @@ export function useViewerScreen(record: RentalRecord, { route }: ScreenProps<'Vi
     photos,
     index,
     photoCount: photos.length,
-    moveBy: (step: number) => setRequestedIndex(clampIndex(index + step)),
+    moveBy,
     openSheet,
     setOpenSheet,
   };

@@ -31,7 +31,7 @@ test('a saved reading appears on the stage card', async () => {
   expect(await screen.findByText('640 km')).toBeOnTheScreen();
 });
 
-test('a return reading below pickup is queried', async () => {
+test('a return reading below pickup asks for confirmation', async () => {
   await saveReturnReading('499');
 
   expect(
@@ -39,7 +39,7 @@ test('a return reading below pickup is queried', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a queried reading can be saved anyway', async () => {
+test('a lower return reading can be saved anyway', async () => {
   const app = await saveReturnReading('499');
 
   await app.pressButton('Save anyway');

@@ -4,14 +4,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { usePlatform } from '../../../components/PlatformContext';
 import type { Size } from '../../../domain/photoGeometry';
-import type { Zoom } from '../hooks/useZoom';
+import type { CameraZoom } from '../hooks/useCameraZoom';
 import type { Capture } from '../useCaptureScreen';
 import { FocusRing, ShutterFlash } from './CameraFeedback';
 
 interface CameraFrameProps {
   capture: Capture;
   frame: Size;
-  zoom: Zoom;
+  zoom: CameraZoom;
   /** Guides drawn over the live picture. */
   children: ReactNode;
 }

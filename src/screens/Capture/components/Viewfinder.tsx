@@ -9,7 +9,7 @@ import { spacing } from '../../../design-system';
 import { findPickupPhoto, getShotId } from '../../../domain/captureShots';
 import { fitSize, getUprightSize, type Size } from '../../../domain/photoGeometry';
 import type { CaptureLayout } from '../captureLayout';
-import { useZoom } from '../hooks/useZoom';
+import { useCameraZoom } from '../hooks/useCameraZoom';
 import type { Capture } from '../useCaptureScreen';
 import { CameraFrame } from './CameraFrame';
 import { CameraProblemView } from './CameraProblemView';
@@ -30,7 +30,7 @@ function getControlsSize(frame: Size, area: Size): Size {
   };
 }
 
-function isTurned(photo: Size, frame: Size): boolean {
+function hasOtherOrientation(photo: Size, frame: Size): boolean {
   return (photo.width - photo.height) * (frame.width - frame.height) < 0;
 }
 
@@ -39,7 +39,7 @@ export function Viewfinder({ capture, layout }: { capture: Capture; layout: Capt
   const { scope, shot, camera } = capture;
   const { size, onLayout } = useMeasuredSize();
   const frame = fitSize(layout.frameAspect, size);
-  const zoom = useZoom(camera.state, getShotId(shot));
+  const zoom = useCameraZoom(camera.state, getShotId(shot));
   const pickupPhoto = findPickupPhoto(scope, shot);
   const [isOverlayOn, setIsOverlayOn] = useState(false);
   const isLive = camera.problem === null;
@@ -78,9 +78,10 @@ export function Viewfinder({ capture, layout }: { capture: Capture; layout: Capt
             <Row isSpread style={styles.chips}>
               <Row gap="xs" isWrapping style={styles.statusChips}>
                 <LocationChip status={capture.locationStatus} />
-                {pickupPhoto && isTurned(getUprightSize(pickupPhoto), layout.frameAspect) && (
-                  <StatusChip icon="sync" label="Turn the phone to match" isHighlighted />
-                )}
+                {pickupPhoto &&
+                  hasOtherOrientation(getUprightSize(pickupPhoto), layout.frameAspect) && (
+                    <StatusChip icon="sync" label="Turn the phone to match" isHighlighted />
+                  )}
               </Row>
               <ZoomButton zoom={zoom} />
             </Row>

@@ -4,7 +4,7 @@ import { Icon, type IconName, Row, Touchable } from '../../../components/ui';
 import { createThemedStyles, radii, sizes, spacing } from '../../../design-system';
 import { formatNumber } from '../../../domain/format';
 import type { LocationStatus } from '../hooks/useLocationFix';
-import type { Zoom } from '../hooks/useZoom';
+import type { CameraZoom } from '../hooks/useCameraZoom';
 import { CameraText } from './CameraText';
 
 const CLOSE_UP_ZOOM = 2;
@@ -36,7 +36,7 @@ export function LocationChip({ status }: { status: LocationStatus | null }) {
 }
 
 /** Shows the zoom and switches it with one tap, because a pinch takes a second hand. */
-export function ZoomButton({ zoom }: { zoom: Zoom }) {
+export function ZoomButton({ zoom }: { zoom: CameraZoom }) {
   const styles = useStyles();
   if (!zoom.isAvailable) {
     return null;

@@ -17,9 +17,9 @@ function findCameraProblem(
 }
 
 /** The camera's permission, state and torch. */
-export function useCamera(isInFront: boolean) {
+export function useCamera(isInForeground: boolean) {
   const handleRef = useRef<CameraHandle>(null);
-  const permission = usePermission('camera', isInFront);
+  const permission = usePermission('camera', isInForeground);
   const [state, setState] = useState<CameraState>({ status: 'starting' });
   const [restartCount, setRestartCount] = useState(0);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -32,16 +32,16 @@ export function useCamera(isInFront: boolean) {
   }
 
   // Another app can take the camera, so a failed view is replaced on returning to the front.
-  const isFailedInBackground = state.status === 'failed' && !isInFront;
+  const isFailedInBackground = state.status === 'failed' && !isInForeground;
   const isRestartDueRef = useRef(false);
   useEffect(() => {
     if (isFailedInBackground) {
       isRestartDueRef.current = true;
-    } else if (isInFront && isRestartDueRef.current) {
+    } else if (isInForeground && isRestartDueRef.current) {
       isRestartDueRef.current = false;
       restartCamera();
     }
-  }, [isFailedInBackground, isInFront]);
+  }, [isFailedInBackground, isInForeground]);
 
   return {
     handleRef,
@@ -54,7 +54,7 @@ export function useCamera(isInFront: boolean) {
     problem: findCameraProblem(permission.status, state),
     isPermitted,
     isReady,
-    isActive: isInFront,
+    isActive: isInForeground,
     hasTorch: isReady && state.hasTorch,
     isTorchOn,
     setIsTorchOn,

@@ -29,7 +29,7 @@ export function ProductChoices({ state, packCredits }: ProductChoicesProps) {
         <Notice tone="warning" icon="cloud-offline" message={getUserMessage(error)} />
       )}
       <Stack role="radiogroup" aria-label="How to unlock" gap="md">
-        {state.canSpendCredit && (
+        {state.hasSpendableCredit && (
           <ChoiceCard
             icon="ticket-outline"
             title="Use a credit"

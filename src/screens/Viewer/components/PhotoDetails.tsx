@@ -5,8 +5,7 @@ import { Icon, type IconName, Row, Stack, Text } from '../../../components/ui';
 import {
   formatByteLength,
   formatCoordinates,
-  formatInstant,
-  formatUtcOffset,
+  formatInstantWithOffset,
   joinLabels,
 } from '../../../domain/format';
 import { TIME_SOURCE_LABELS } from '../../../domain/labels';
@@ -45,7 +44,7 @@ export function PhotoDetails({ photo }: { photo: Photo }) {
       )}
       <DetailRow icon="time-outline">
         <Text variant="secondaryStrong">
-          {`${formatInstant(capturedAt, utcOffsetMinutes, 'preciseDateTime')} (${formatUtcOffset(utcOffsetMinutes)})`}
+          {formatInstantWithOffset(capturedAt, utcOffsetMinutes, 'preciseDateTime')}
         </Text>
         {isImported && (
           <Text variant="caption" color="textSecondary">

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 /** Whether this screen is on top of the stack and the app is not in the background. */
-export function useIsInFront(): boolean {
+export function useIsInForeground(): boolean {
   const isFocused = useIsFocused();
   const [appState, setAppState] = useState(AppState.currentState);
   useEffect(() => {

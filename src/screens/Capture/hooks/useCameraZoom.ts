@@ -6,7 +6,7 @@ import type { CameraState } from '../../../platform/views';
 const MAX_USEFUL_ZOOM = 8;
 
 /** The zoom factor. It is 1 on each new shot, so that pickup and return photos are framed alike. */
-export function useZoom(cameraState: CameraState, shotId: string) {
+export function useCameraZoom(cameraState: CameraState, shotId: string) {
   const [zoom, setZoom] = useState({ shotId, factor: 1 });
   if (zoom.shotId !== shotId) {
     setZoom({ shotId, factor: 1 });
@@ -25,4 +25,4 @@ export function useZoom(cameraState: CameraState, shotId: string) {
   };
 }
 
-export type Zoom = ReturnType<typeof useZoom>;
+export type CameraZoom = ReturnType<typeof useCameraZoom>;

@@ -34,6 +34,11 @@ export async function waitForText(page: Page, text: string | RegExp): Promise<vo
 
 export async function openScene(preview: Preview, scene: Scene): Promise<void> {
   await preview.open({ samples: scene.samples, conditions: scene.conditions });
-  await scene.navigate?.(preview);
-  await waitForText(preview.page, scene.expectedText);
+  try {
+    await scene.navigate?.(preview);
+    await waitForText(preview.page, scene.expectedText);
+  } catch (error) {
+    // A render error in the console often explains why a step timed out.
+    throw new Error([String(error), ...preview.problems].join('\n'), { cause: error });
+  }
 }

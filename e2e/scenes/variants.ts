@@ -10,10 +10,9 @@ export interface Variant {
   fontScale?: number;
 }
 
-export const PORTRAIT_VARIANTS: Variant[] = [
-  { name: 'phone', display: 'phone' },
-  { name: 'small', display: 'smallPhone' },
-];
+export const SMALL_VARIANT: Variant = { name: 'small', display: 'smallPhone' };
+
+export const PORTRAIT_VARIANTS: Variant[] = [{ name: 'phone', display: 'phone' }, SMALL_VARIANT];
 
 export const TWO_PANE_VARIANTS: Variant[] = [
   { name: 'landscape', display: 'landscape' },

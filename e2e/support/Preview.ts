@@ -41,6 +41,8 @@ export class Preview {
     });
     // Metro's sockets stay unconnected, so that a source edit cannot reload a running test.
     await page.routeWebSocket(/\/(hot|message)$/, () => {});
+    // Compressing the bundle for each launch takes longer than sending it over loopback.
+    await page.setExtraHTTPHeaders({ 'Accept-Encoding': 'identity' });
     return preview;
   }
 

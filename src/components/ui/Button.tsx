@@ -1,6 +1,9 @@
+import { useContext } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type ColorName, radii, shadows, sizes, spacing, useTheme } from '../../design-system';
+import { CompactContext } from '../layout/CompactContext';
+import { useDisplayLayout } from '../layout/useDisplayLayout';
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -31,6 +34,9 @@ export interface ButtonProps {
 export function Button(props: ButtonProps) {
   const { label, variant = 'primary', icon, trailingIcon, isBusy, isDisabled } = props;
   const { colors } = useTheme();
+  const isCompact = useContext(CompactContext);
+  const { isTextLarge } = useDisplayLayout();
+  const hasRoomForIcon = !isCompact && !isTextLarge;
   const { foreground, fill } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -47,7 +53,7 @@ export function Button(props: ButtonProps) {
     >
       {variant === 'primary' && <GradientFill name="primary" />}
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon name={icon} color={foreground} />}
+      {icon && hasRoomForIcon && !isBusy && <Icon name={icon} color={foreground} />}
       <Text variant="bodyStrong" color={foreground} isCentered>
         {label}
       </Text>

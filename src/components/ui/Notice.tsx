@@ -2,11 +2,15 @@ import { StyleSheet } from 'react-native';
 
 import { radii, sizes, spacing, type Tone, tones, useTheme } from '../../design-system';
 import { getUserMessage, type QueryError } from '../../redux/errors';
+import { useDisplayLayout } from '../layout/useDisplayLayout';
 import { useAnnouncement } from '../useAnnouncement';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** With less room than this, in dp at the default text size, the action moves below the message. */
+const MIN_MESSAGE_WIDTH = 170;
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -30,11 +34,12 @@ export interface NoticeProps {
 
 export function Notice({ tone, message, icon = TONE_ICONS[tone], action }: NoticeProps) {
   const { colors } = useTheme();
+  const { fontScale } = useDisplayLayout();
   const { foreground, fill } = tones[tone];
   useAnnouncement(tone === 'error' || tone === 'success' ? message : null);
   return (
     <Row isWrapping style={[styles.notice, { backgroundColor: colors[fill] }]}>
-      <Row gap="md" style={styles.message}>
+      <Row gap="md" style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <Icon name={icon} color={foreground} />
         <Text role={tone === 'error' ? 'alert' : undefined} variant="secondary" color={foreground}>
           {message}
@@ -63,7 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
   action: {
     // Yoga ignores the `flexBasis` of a row's only flexible child, so the row would never wrap.
     flexShrink: 1,

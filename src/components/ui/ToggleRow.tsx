@@ -1,7 +1,11 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, radii } from '../../design-system';
+import { CompactContext } from '../layout/CompactContext';
+import { useDisplayLayout } from '../layout/useDisplayLayout';
 import { ListRow, type ListRowProps } from './ListRow';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ToggleRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
@@ -13,6 +17,9 @@ interface ToggleRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 /** The whole row is the switch, so the target is far larger than the track. */
 export function ToggleRow({ isOn, isDisabled, onChange, ...row }: ToggleRowProps) {
   const styles = useStyles();
+  const isCompact = useContext(CompactContext);
+  const { isTextLarge } = useDisplayLayout();
+  const isSubtitleBelow = isCompact || isTextLarge;
   return (
     <Touchable
       role="switch"
@@ -24,12 +31,18 @@ export function ToggleRow({ isOn, isDisabled, onChange, ...row }: ToggleRowProps
     >
       <ListRow
         {...row}
+        subtitle={isSubtitleBelow ? undefined : row.subtitle}
         trailing={
           <View style={[styles.track, isOn && styles.trackOn]}>
             <View style={styles.thumb} />
           </View>
         }
       />
+      {isSubtitleBelow && row.subtitle ? (
+        <Text variant="secondary" color="textSecondary">
+          {row.subtitle}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }

@@ -65,3 +65,17 @@ test('editing stores the planned return as a calendar date', async () => {
   await screen.findByRole('button', { name: 'Start pickup photos' });
   expect((await app.read(getRentalRecord, rentalId)).rental.plannedReturn).toBe('2026-10-20');
 });
+
+test('a failed edit keeps the form and its text, although the rental cannot be reloaded', async () => {
+  const { app } = await openRental();
+  await app.pressButton('More options');
+  await app.pressButton('Edit rental');
+  await app.user.paste(await screen.findByLabelText('Rental company'), 'Atlantic');
+  app.conditions.update({ database: 'failing' });
+
+  await app.pressButton('Save rental');
+  await screen.findByRole('alert');
+  await app.setDisplay('landscape');
+
+  expect(screen.getByLabelText('Rental company')).toHaveDisplayValue('Atlantic');
+});

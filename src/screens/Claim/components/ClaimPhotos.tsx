@@ -76,7 +76,7 @@ export function ClaimPhotos({ photos, ...props }: ClaimPhotosProps) {
 }
 
 const styles = StyleSheet.create({
-  // Three cells and their two gaps fit a row on the narrowest phone.
-  cell: { width: '31%' },
-  thumbnail: { aspectRatio: 4 / 3, borderRadius: radii.thumbnail },
+  // Four cells and their three gaps fit a row on the narrowest phone.
+  cell: { width: '22.5%' },
+  thumbnail: { aspectRatio: 1, borderRadius: radii.thumbnail },
 });

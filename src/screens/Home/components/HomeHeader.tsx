@@ -68,6 +68,7 @@ export function HomeHeader() {
 function PurchaseEntry() {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { fold } = useDisplayLayout();
   const { data: entitlement } = useGetEntitlementQuery();
   const status = entitlement && describeEntitlement(entitlement);
   return (
@@ -89,7 +90,7 @@ function PurchaseEntry() {
           {status}
         </Text>
       </Row>
-      <Icon name="chevron-forward" size="small" color="onDark" />
+      {fold?.posture !== 'book' && <Icon name="chevron-forward" size="small" color="onDark" />}
     </Touchable>
   );
 }

@@ -16,9 +16,11 @@ interface DamageMapCardProps {
   detail: RentalDetail;
   /** True if the card has a pane and a section title of its own. */
   isPane?: boolean;
+  /** False where the list would crowd out its neighbours. A zone's sheet lists its marks too. */
+  hasMarkList?: boolean;
 }
 
-export function DamageMapCard({ detail, isPane }: DamageMapCardProps) {
+export function DamageMapCard({ detail, isPane, hasMarkList = true }: DamageMapCardProps) {
   const styles = useStyles();
   const marks = useMemo(() => getDamageMarkDetails(detail.record), [detail.record]);
   const origins = [...new Set(marks.map(({ origin }) => origin))];
@@ -49,9 +51,11 @@ export function DamageMapCard({ detail, isPane }: DamageMapCardProps) {
           Seen a scratch or a dent? Tap where it is.
         </Text>
       )}
-      <PagedItems items={marks} pageSize={MARK_PAGE_SIZE}>
-        {(mark) => <MarkRow key={mark.id} detail={detail} mark={mark} />}
-      </PagedItems>
+      {hasMarkList && (
+        <PagedItems items={marks} pageSize={MARK_PAGE_SIZE}>
+          {(mark) => <MarkRow key={mark.id} detail={detail} mark={mark} />}
+        </PagedItems>
+      )}
       <Button
         label="Mark damage"
         icon="add"

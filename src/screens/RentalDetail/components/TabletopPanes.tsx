@@ -37,10 +37,10 @@ export function TabletopPanes({ header, detail, fold }: TabletopPanesProps) {
         </View>
       </View>
       <View style={rowStyle}>
-        <Pane>
+        <Pane style={styles.pane}>
           <DamageMapCard detail={detail} />
         </Pane>
-        <Pane footer={<NextStepButton detail={detail} />}>
+        <Pane style={styles.stagePane} footer={<NextStepButton detail={detail} />}>
           <BackupNotice detail={detail} />
           <ToolTiles detail={detail} hasExportTile />
         </Pane>

@@ -58,7 +58,7 @@ export function WidePanes({ header, detail, exportFlow }: WidePanesProps) {
           {hasMapPane && (
             <Pane style={[styles.pane, !isCompact && styles.mapPane]}>
               <SectionTitle title="Damage map" />
-              <DamageMapCard detail={detail} isPane />
+              <DamageMapCard detail={detail} isPane hasMarkList={!isCompact} />
             </Pane>
           )}
           <Pane
@@ -67,7 +67,7 @@ export function WidePanes({ header, detail, exportFlow }: WidePanesProps) {
               <ExportButton flow={exportFlow} variant={hasStageStep ? 'secondary' : 'primary'} />
             }
           >
-            {!hasMapPane && <DamageMapCard detail={detail} />}
+            {!hasMapPane && <DamageMapCard detail={detail} hasMarkList={false} />}
             <SectionTitle title="Export" />
             <ExportOptions flow={exportFlow} />
           </Pane>

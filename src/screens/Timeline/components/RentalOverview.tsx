@@ -1,3 +1,4 @@
+import { useDisplayLayout } from '../../../components/layout';
 import { PhotoMosaic } from '../../../components/photo/PhotoMosaic';
 import { Card, ListRow, SectionTitle } from '../../../components/ui';
 import { formatCount, formatInstant, joinLabels } from '../../../domain/format';
@@ -5,7 +6,7 @@ import { STAGE_LABELS } from '../../../domain/labels';
 import { getStagePhotos } from '../../../domain/rentalRecord';
 import { type RentalRecord, STAGE_KINDS, type StageKind } from '../../../domain/types';
 
-const THUMBNAIL_COUNT = 3;
+const COLUMN_COUNT = 4;
 
 /** What the timeline's events add up to: one card for each stage. */
 export function RentalOverview({ record }: { record: RentalRecord }) {
@@ -20,6 +21,7 @@ export function RentalOverview({ record }: { record: RentalRecord }) {
 }
 
 function StageOverview({ record, stageKind }: { record: RentalRecord; stageKind: StageKind }) {
+  const rowCount = useDisplayLayout().hasTallPanes ? 2 : 1;
   const photos = getStagePhotos(record, stageKind);
   const [firstPhoto] = photos;
   const title = STAGE_LABELS[stageKind];
@@ -36,8 +38,8 @@ function StageOverview({ record, stageKind }: { record: RentalRecord; stageKind:
       <ListRow title={title} subtitle={joinLabels(date, formatCount(photos.length, 'photo'))} />
       <PhotoMosaic
         record={record}
-        photos={photos.slice(0, THUMBNAIL_COUNT)}
-        columnCount={THUMBNAIL_COUNT}
+        photos={photos.slice(0, rowCount * COLUMN_COUNT)}
+        columnCount={COLUMN_COUNT}
       />
     </Card>
   );

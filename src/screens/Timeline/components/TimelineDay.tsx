@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useDisplayLayout } from '../../../components/layout';
 import {
   Card,
   IconDisc,
@@ -46,13 +47,16 @@ export function TimelineDay({ day }: { day: EventDay }) {
 
 function EventRow({ event, isLast }: { event: TimelineEvent; isLast: boolean }) {
   const styles = useStyles();
+  const { isTextLarge } = useDisplayLayout();
   const time = formatInstant(event.at, event.utcOffsetMinutes, 'time');
   return (
     <Row role="listitem" gap="md" style={styles.event}>
-      <View style={styles.rail}>
-        <IconDisc {...EVENT_ICONS[event.type]} />
-        {!isLast && <View style={styles.connector} />}
-      </View>
+      {!isTextLarge && (
+        <View style={styles.rail}>
+          <IconDisc {...EVENT_ICONS[event.type]} />
+          {!isLast && <View style={styles.connector} />}
+        </View>
+      )}
       <Stack isFlexible style={[styles.text, !isLast && styles.textBeforeNext]}>
         <Text variant="bodyStrong">{TIMELINE_EVENT_LABELS[event.type]}</Text>
         <Text variant="secondary" color="textSecondary">

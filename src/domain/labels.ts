@@ -1,5 +1,5 @@
-import { formatInstant } from './format';
-import { findDamageMark, getPhotoSet, isAddendum } from './rentalRecord';
+import { formatInstant, joinAsList } from './format';
+import { findDamageMark, getPhotoSet, getSetPhotos, isAddendum } from './rentalRecord';
 import { getSlot } from './slots';
 import type {
   DamageMark,
@@ -64,6 +64,18 @@ const OMISSION_LABELS: Record<OmittedReason, string> = {
 
 export function describeAddedDate(at: Instant, utcOffsetMinutes: number, locale?: string): string {
   return `Added ${formatInstant(at, utcOffsetMinutes, 'date', locale)}`;
+}
+
+/** "Added" with each date on which the addendum gained a photo. It can stay open for days. */
+export function describeAddendumDates(
+  record: RentalRecord,
+  addendum: PhotoSet,
+  locale?: string,
+): string {
+  const dates = getSetPhotos(record, addendum.id).map(({ savedAt }) =>
+    formatInstant(savedAt, addendum.utcOffsetMinutes, 'date', locale),
+  );
+  return `Added ${joinAsList([...new Set(dates)])}`;
 }
 
 /** "Pickup", "Return" or, for example, "Pickup addendum 1". */

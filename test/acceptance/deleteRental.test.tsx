@@ -71,3 +71,14 @@ test('the confirmation says when no full package was ever exported', async () =>
 
   expect(await screen.findByText(/never exported a full package/)).toBeOnTheScreen();
 });
+
+test('the confirmation warns that an exported package may lack the paperwork', async () => {
+  const { app } = await openRental(async (services, rentalId) => {
+    await completeStage(services, { rentalId, slotKeys: ['paperwork_agreement'] });
+    await exportPackage(services.context, rentalId);
+  });
+
+  await openDeleteSheet(app);
+
+  expect(await screen.findByText(/paperwork only if you chose/)).toBeOnTheScreen();
+});

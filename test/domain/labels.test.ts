@@ -1,4 +1,5 @@
 import {
+  describeAddendumDates,
   describeOmission,
   describePhotoOrigin,
   describePhotoSet,
@@ -57,4 +58,18 @@ test.each([
   const photo = { deletedAt: null, utcOffsetMinutes: 0, ...fields };
 
   expect(describeOmission(photo, 'en-GB')).toBe(expected);
+});
+
+test('an addendum is labelled with every date on which it gained a photo', async () => {
+  const fixture = await createRentalFixture();
+  await fixture.completeStage();
+  await fixture.takePhoto({ zone: 'roof' });
+  fixture.services.clock.setTime('2026-10-15T08:00:00.000Z');
+  await fixture.takePhoto({ zone: 'bonnet' });
+
+  const record = await fixture.getRecord();
+
+  expect(describeAddendumDates(record, record.photoSets[1], 'en-GB')).toBe(
+    'Added 12 Oct 2026 and 15 Oct 2026',
+  );
 });

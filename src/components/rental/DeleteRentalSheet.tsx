@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { describeOnlyCopy } from '../../domain/backup';
 import { formatCount, formatInstant } from '../../domain/format';
 import { isDeleted } from '../../domain/rentalRecord';
+import { isPaperworkSlot } from '../../domain/slots';
 import type { RentalRecord } from '../../domain/types';
 import { useDeleteRentalMutation } from '../../redux/endpoints/rentals';
 import { ConfirmSheet, Notice } from '../ui';
@@ -12,11 +13,13 @@ interface DeleteRentalSheetProps {
   onClose(): void;
 }
 
-function describePackageHistory({ exports, rental }: RentalRecord): string {
+function describePackageHistory({ exports, rental, photos }: RentalRecord): string {
   const fullExport = exports.find(({ kind }) => kind === 'fullPackage');
   if (fullExport) {
     const date = formatInstant(fullExport.at, fullExport.utcOffsetMinutes, 'date');
-    return `You exported a full package on ${date}. Check that you saved it somewhere else.`;
+    const hasPaperwork = photos.some(({ slotKey }) => isPaperworkSlot(slotKey));
+    const caveat = hasPaperwork ? ' It holds your paperwork only if you chose to include it.' : '';
+    return `You exported a full package on ${date}. Check that you saved it somewhere else.${caveat}`;
   }
   return rental.restoredAt
     ? 'This rental was restored from a package. Check that you still have that file.'

@@ -5,7 +5,7 @@ import { useDisplayLayout } from '../../../components/layout';
 import { PhotoImage } from '../../../components/photo/PhotoImage';
 import { SectionTitle, Text, Touchable } from '../../../components/ui';
 import { joinLabels } from '../../../domain/format';
-import { describeAddedDate, describePhotoSubject } from '../../../domain/labels';
+import { describeAddendumDates, describePhotoSubject } from '../../../domain/labels';
 import type { Photo, RentalRecord } from '../../../domain/types';
 import type { GridItem } from '../gridItems';
 import { styles } from '../styles';
@@ -56,7 +56,7 @@ export function PhotoGrid({ record, items, onOpen }: PhotoGridProps) {
           renderPhoto(item)
         ) : (
           <View style={styles.sectionTitle}>
-            <SectionTitle title={describeAddedDate(item.createdAt, item.utcOffsetMinutes)} />
+            <SectionTitle title={describeAddendumDates(record, item)} />
           </View>
         )
       }

@@ -1,6 +1,6 @@
 import { Badge, Divider, Row, Text } from '../../../components/ui';
 import { formatCount, joinLabels } from '../../../domain/format';
-import { describeAddedDate } from '../../../domain/labels';
+import { describeAddendumDates } from '../../../domain/labels';
 import { findTimestamp, getSetPhotos, isDeleted } from '../../../domain/rentalRecord';
 import type { PhotoSet } from '../../../domain/types';
 import type { RentalDetail } from '../useRentalDetailScreen';
@@ -14,10 +14,7 @@ export function AddendumRow({ detail, photoSet }: { detail: RentalDetail; photoS
       <Divider />
       <Row isSpread isWrapping>
         <Text variant="secondary">
-          {joinLabels(
-            describeAddedDate(photoSet.createdAt, photoSet.utcOffsetMinutes),
-            formatCount(photoCount, 'photo'),
-          )}
+          {joinLabels(describeAddendumDates(record, photoSet), formatCount(photoCount, 'photo'))}
         </Text>
         {photoSet.finishedAt === null ? (
           <Badge icon="time" label="Not finished" tone="warning" />

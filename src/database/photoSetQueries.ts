@@ -1,6 +1,6 @@
 import { eq, inArray } from 'drizzle-orm';
 
-import type { PhotoSet, Stage } from '../domain/types';
+import type { PhotoSet } from '../domain/types';
 import type { Transaction } from './database';
 import { photoSets } from './schema';
 import { selectStageIds } from './stageQueries';

@@ -1,6 +1,5 @@
 import { findExport } from '../../database/exportQueries';
 import { AppError } from '../../domain/errors/AppError';
-import type { Export } from '../../domain/types';
 import type { ServiceContext } from '../context';
 import { type ExportFileType, getSharedFile, listCachedFileTypes } from './exportFiles';
 

@@ -1,14 +1,13 @@
-import { copyFile, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
+import { exportFullPackage } from '../dev/node/exportFullPackage';
+import { withScratchDirectory } from '../dev/node/withScratchDirectory';
 import { openSampleDevice } from '../dev/samples/sampleDevice';
 import { AUTHORITY_CERTIFICATE_PEM } from '../dev/timestamps/fakeTimestampClient';
 import { DEFAULT_EXPORT_OPTIONS } from '../src/domain/exportOptions';
-import { getExportPaths } from '../src/services/exports/exportFiles';
-import { exportRental } from '../src/services/exports/exportRental';
 import { closeServices } from '../src/services/openServices';
 import { recordSampleRental } from './samplePackage/sampleRental';
 
@@ -59,15 +58,8 @@ async function writeSamplePackage(args: Arguments, deviceDirectory: string): Pro
       importPaths: args.import,
       notes: args.note,
     });
-    const result = await exportRental(device.context, {
-      rentalId,
-      kind: 'fullPackage',
-      options: { ...DEFAULT_EXPORT_OPTIONS, isLocationIncluded: !args['no-location'] },
-    });
-    if (result.status !== 'exported') {
-      throw new Error(`exportRental ended with status ${result.status}`);
-    }
-    const { pdfPath, zipPath } = getExportPaths(device.context, result.export);
+    const options = { ...DEFAULT_EXPORT_OPTIONS, isLocationIncluded: !args['no-location'] };
+    const { pdfPath, zipPath } = await exportFullPackage(device.context, rentalId, { options });
     await mkdir(args.output, { recursive: true });
     await copyFile(zipPath, join(args.output, 'package.zip'));
     await copyFile(pdfPath, join(args.output, 'report.pdf'));
@@ -79,12 +71,7 @@ async function writeSamplePackage(args: Arguments, deviceDirectory: string): Pro
 
 async function main(): Promise<void> {
   const args = parseArguments();
-  const deviceDirectory = await mkdtemp(join(tmpdir(), 'scuffproof-sample-'));
-  try {
-    await writeSamplePackage(args, deviceDirectory);
-  } finally {
-    await rm(deviceDirectory, { recursive: true, force: true });
-  }
+  await withScratchDirectory('sample', (directory) => writeSamplePackage(args, directory));
   console.log(`Wrote package.zip, report.pdf and authority.pem to ${args.output}`);
 }
 

@@ -1,9 +1,8 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 
 import { nodeArchiver } from '../dev/node/nodeArchiver';
 import { createNodeFileStorage } from '../dev/node/nodeFileStorage';
+import { withScratchDirectory } from '../dev/node/withScratchDirectory';
 import { toFailure } from '../src/domain/errors/AppError';
 import { formatCount } from '../src/domain/format';
 import type { PackageVerification, PhotoSetCheck } from '../src/services/packages/types';
@@ -11,14 +10,11 @@ import { verifyPackage } from '../src/services/packages/verifyPackage';
 
 const USAGE = 'Usage: npm run verify:package -- <zip>';
 
-async function verifyZip(zipPath: string): Promise<PackageVerification> {
-  const workDirectory = await mkdtemp(join(tmpdir(), 'scuffproof-verify-'));
-  try {
+function verifyZip(zipPath: string): Promise<PackageVerification> {
+  return withScratchDirectory('verify', async (workDirectory) => {
     const io = { files: createNodeFileStorage(workDirectory), archiver: nodeArchiver };
     return (await verifyPackage(io, zipPath, workDirectory)).verification;
-  } finally {
-    await rm(workDirectory, { recursive: true, force: true });
-  }
+  });
 }
 
 /** Names come from the package, so control characters must not reach the terminal. */
@@ -26,7 +22,7 @@ function printLine(line: string): void {
   console.log(line.replace(/\p{Cc}/gu, '\uFFFD'));
 }
 
-function describePhotoSet({ label, photoCount, timestamp }: PhotoSetCheck): string {
+function describePhotoSetCheck({ label, photoCount, timestamp }: PhotoSetCheck): string {
   const prefix = `${label}: ${formatCount(photoCount, 'photo')}`;
   switch (timestamp.status) {
     case 'verified':
@@ -39,7 +35,7 @@ function describePhotoSet({ label, photoCount, timestamp }: PhotoSetCheck): stri
 }
 
 function printVerification({ fileCount, photoSets, failures }: PackageVerification): void {
-  photoSets.map(describePhotoSet).forEach(printLine);
+  photoSets.map(describePhotoSetCheck).forEach(printLine);
   if (photoSets.some(({ timestamp }) => timestamp.status === 'verified')) {
     printLine('Signers are named as their certificates state. To check trust, see VERIFY.txt.');
   }

@@ -1,9 +1,9 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, readdir, readFile, rm, stat } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
+import { withScratchDirectory } from '../node/withScratchDirectory';
 import type { SampleSetName } from '../shared/previewProtocol';
 
 const REPOSITORY_DIRECTORY = join(__dirname, '../..');
@@ -21,20 +21,17 @@ async function getLastEditTimeMs(relativeDirectory: string): Promise<number> {
 }
 
 /** A child process loads the current source, which this long-lived process would cache. */
-async function buildArchive(name: SampleSetName): Promise<Uint8Array> {
-  const directory = await mkdtemp(join(tmpdir(), 'scuffproof-samples-'));
-  const zipPath = join(directory, 'device.zip');
-  const script = join(__dirname, 'writeSampleArchive.ts');
-  try {
+function buildArchive(name: SampleSetName): Promise<Uint8Array> {
+  return withScratchDirectory('samples', async (directory) => {
+    const zipPath = join(directory, 'device.zip');
+    const script = join(__dirname, 'writeSampleArchive.ts');
     await promisify(execFile)(
       process.execPath,
       ['--import', 'tsx', script, name, join(directory, 'device'), zipPath],
       { cwd: REPOSITORY_DIRECTORY },
     );
-    return await readFile(zipPath);
-  } finally {
-    await rm(directory, { recursive: true, force: true });
-  }
+    return readFile(zipPath);
+  });
 }
 
 /** A ZIP of a simulated device that holds the sample set `name`. */

@@ -1,11 +1,10 @@
 import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 
+import { exportFullPackage } from '../../dev/node/exportFullPackage';
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../src/domain/exportOptions';
 import type { Manifest } from '../../src/evidence/package/manifestSchema';
 import type { ServiceContext } from '../../src/services/context';
-import { getExportPaths } from '../../src/services/exports/exportFiles';
-import { exportRental } from '../../src/services/exports/exportRental';
 import { buyProduct } from '../../src/services/purchases/buyProduct';
 import { unlockRental } from '../../src/services/purchases/unlockRental';
 import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
@@ -35,15 +34,9 @@ export async function exportPackage(
   }: Partial<ExportOptions> & { unreadablePhotoIds?: string[] } = {},
 ) {
   await buyAndUnlock(context, rentalId);
-  const result = await exportRental(context, {
-    rentalId,
-    kind: 'fullPackage',
+  const result = await exportFullPackage(context, rentalId, {
     options: { ...DEFAULT_EXPORT_OPTIONS, ...options },
     unreadablePhotoIds,
   });
-  if (result.status !== 'exported') {
-    throw new Error(`exportRental ended with status ${result.status}`);
-  }
-  const paths = getExportPaths(context, result.export);
-  return { ...result, ...paths, ...(await readPackage(paths.zipPath)) };
+  return { ...result, ...(await readPackage(result.zipPath)) };
 }

@@ -7,6 +7,7 @@ import type { PartRole } from './drawings/drawing';
 import { FRONT_CORNER, FRONT_CORNER_REFLECTIONS } from './drawings/frontCorner';
 
 const VIEW_BOX = '-110 0 1420 880';
+const ASPECT_RATIO = 1420 / 880;
 const VIEWFINDER =
   'M-90,170 L-90,80 Q-90,20 -30,20 L60,20 M1140,20 L1230,20 Q1290,20 1290,80 L1290,170 M1290,710 L1290,800 Q1290,860 1230,860 L1140,860 M60,860 L-30,860 Q-90,860 -90,800 L-90,710';
 
@@ -30,8 +31,10 @@ export function FramedCarIllustration({ maxWidth = 300 }: { maxWidth?: number })
   const getFill = (role: PartRole) =>
     role === 'paint' ? `url(#${paintId})` : (PART_FILLS[role] ?? illustrationColors.trim);
 
+  // Yoga derives the height from the width before it applies `maxWidth`.
+  const maxSize = { maxWidth, maxHeight: maxWidth / ASPECT_RATIO };
   return (
-    <View aria-hidden style={[styles.illustration, { maxWidth }]}>
+    <View aria-hidden style={[styles.illustration, maxSize]}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
         <Defs>
           <LinearGradient
@@ -81,5 +84,5 @@ export function FramedCarIllustration({ maxWidth = 300 }: { maxWidth?: number })
 }
 
 const styles = StyleSheet.create({
-  illustration: { width: '100%', aspectRatio: 1420 / 880, alignSelf: 'center' },
+  illustration: { width: '100%', aspectRatio: ASPECT_RATIO, alignSelf: 'center' },
 });

@@ -1,14 +1,11 @@
 import { existsSync } from 'node:fs';
-import { copyFile, cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { copyFile, cp, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
+import { exportFullPackage } from '../dev/node/exportFullPackage';
+import { withScratchDirectory } from '../dev/node/withScratchDirectory';
 import { MIGRATIONS } from '../src/database/migrate';
-import { DEFAULT_EXPORT_OPTIONS } from '../src/domain/exportOptions';
 import { FORMAT_VERSION } from '../src/evidence/package/manifestSchema';
-import type { ServiceContext } from '../src/services/context';
-import { getExportPaths } from '../src/services/exports/exportFiles';
-import { exportRental } from '../src/services/exports/exportRental';
 import { closeServices } from '../src/services/openServices';
 import { getRentalRecord } from '../src/services/rentals/getRentalRecord';
 import { updateSettings } from '../src/services/settings/updateSettings';
@@ -26,22 +23,13 @@ const PACKAGE_FIXTURE_PATH = join(FIXTURE_DIRECTORY, `package-v${FORMAT_VERSION}
 /** The app must work without these, so the fixture leaves them out. */
 const DISPOSABLE_DIRECTORY_NAMES = ['derived', 'exports', 'temporary'];
 
-async function exportPackage(context: ServiceContext, rentalId: string): Promise<string> {
-  const options = DEFAULT_EXPORT_OPTIONS;
-  const result = await exportRental(context, { rentalId, kind: 'fullPackage', options });
-  if (result.status !== 'exported') {
-    throw new Error(`exportRental ended with status ${result.status}`);
-  }
-  return getExportPaths(context, result.export).zipPath;
-}
-
 /** Fills `directory` as a phone would, adds `records.json`, and returns the path of a package. */
 async function recordDevice(directory: string): Promise<string> {
   const device = await openFixtureDevice(directory);
   const { context } = device;
   const returnedRentalId = await recordReturnedRental(device);
   const rentalIds = [returnedRentalId, await recordOpenRental(device)];
-  const zipPath = await exportPackage(context, returnedRentalId);
+  const { zipPath } = await exportFullPackage(context, returnedRentalId);
   await updateSettings(context, { isTimestampDefault: false, isMapEnabled: true });
   const records = await Promise.all(rentalIds.map((id) => getRentalRecord(context, id)));
   await writeFile(join(directory, 'records.json'), `${JSON.stringify(records, null, 2)}\n`);
@@ -60,8 +48,7 @@ async function writeIfMissing(path: string, write: () => Promise<void>): Promise
 }
 
 async function main(): Promise<void> {
-  const directory = await mkdtemp(join(tmpdir(), 'scuffproof-fixture-'));
-  try {
+  await withScratchDirectory('fixture', async (directory) => {
     const zipPath = await recordDevice(directory);
     await writeIfMissing(PACKAGE_FIXTURE_PATH, () => copyFile(zipPath, PACKAGE_FIXTURE_PATH));
     await writeIfMissing(DEVICE_FIXTURE_PATH, () =>
@@ -70,9 +57,7 @@ async function main(): Promise<void> {
         filter: (path) => !DISPOSABLE_DIRECTORY_NAMES.includes(basename(path)),
       }),
     );
-  } finally {
-    await rm(directory, { recursive: true, force: true });
-  }
+  });
 }
 
 main().catch((error: unknown) => {

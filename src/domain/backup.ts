@@ -1,4 +1,5 @@
 import { formatCount } from './format';
+import { hasOriginal } from './rentalRecord';
 import type { RentalRecord } from './types';
 
 /** When a package last held this rental: its latest full export or, failing that, its restore. */
@@ -10,7 +11,7 @@ function findBackupTime({ exports, rental }: RentalRecord) {
 export function describeOnlyCopy(record: RentalRecord): string | null {
   const backupTime = findBackupTime(record);
   const photoCount = record.photos.filter(
-    ({ filePath, savedAt }) => filePath !== null && (backupTime === null || savedAt > backupTime),
+    (photo) => hasOriginal(photo) && (backupTime === null || photo.savedAt > backupTime),
   ).length;
   if (photoCount === 0) {
     return null;

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Longer than the gap within a double tap, and shorter than it takes to read a sheet. */
-const GUARD_DURATION_MS = 350;
+import { DOUBLE_TAP_WINDOW_MS } from '../../design-system';
 
 /**
  * Covers its earlier siblings for a moment after it mounts. The second press of a double tap would
@@ -11,7 +10,7 @@ const GUARD_DURATION_MS = 350;
 export function DoubleTapGuard() {
   const [isActive, setIsActive] = useState(true);
   useEffect(() => {
-    const timeoutId = setTimeout(() => setIsActive(false), GUARD_DURATION_MS);
+    const timeoutId = setTimeout(() => setIsActive(false), DOUBLE_TAP_WINDOW_MS);
     return () => clearTimeout(timeoutId);
   }, []);
   // A view that draws nothing is otherwise removed from the native tree.

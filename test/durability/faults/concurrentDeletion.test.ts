@@ -8,7 +8,7 @@ import { completeStage, createRental } from '../../support/factories';
 import { findStorageViolations } from '../storageInvariants';
 import { createSnapshot, runWithFault } from './runWithFault';
 
-async function arrange(services) {
+async function arrangeUnlockedRental(services) {
   const rentalId = await createRental(services);
   const { photoSetId } = await completeStage(services, { rentalId, slotKeys: ['odometer'] });
   await buyAndUnlock(services.context, rentalId);
@@ -47,7 +47,7 @@ test.each([
   ['timestamp', timestampStage],
   ['export', exportFullPackage],
 ])('deleting a rental after any step of its %s leaves no file', async (_name, act) => {
-  const snapshot = await createSnapshot({ arrange });
+  const snapshot = await createSnapshot({ arrange: arrangeUnlockedRental });
   const { completedStepIds } = await runWithFault({ act }, snapshot);
 
   const violations = [];

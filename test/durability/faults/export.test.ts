@@ -1,5 +1,4 @@
-import { DEFAULT_EXPORT_OPTIONS } from '../../../src/domain/exportOptions';
-import { exportRental } from '../../../src/services/exports/exportRental';
+import { exportFullPackage } from '../../../dev/node/exportFullPackage';
 import { arrangeExportedRental } from './exportedRental';
 import { testEveryFault } from './testEveryFault';
 
@@ -7,12 +6,6 @@ const CACHED_PACKAGE = { kind: 'fullPackage', isCached: true };
 
 testEveryFault('exporting a second package', {
   arrange: arrangeExportedRental,
-  async act({ context }, { rentalId }) {
-    const input = { rentalId, kind: 'fullPackage', options: DEFAULT_EXPORT_OPTIONS };
-    const { status } = await exportRental(context, input);
-    if (status !== 'exported') {
-      throw new Error(`exportRental ended with status ${status}`);
-    }
-  },
+  act: ({ context }, { rentalId }) => exportFullPackage(context, rentalId),
   expectedState: { packCredits: 0, rentals: [{ exports: [CACHED_PACKAGE, CACHED_PACKAGE] }] },
 });

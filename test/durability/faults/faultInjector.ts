@@ -14,14 +14,14 @@ export interface Step {
 const WRITE_STEP_PATTERN =
   /^(INSERT|UPDATE|DELETE|COMMIT)|\.(makeDirectory|(copy|move)File|(write|append)Bytes|\w+Zip|resizeToJpeg)$/;
 
-const needsDiskSpace = (name: string) => WRITE_STEP_PATTERN.test(name);
+const isWriteStep = (name: string) => WRITE_STEP_PATTERN.test(name);
 
 /** Each kind of fault, with the steps that it applies to. */
 export const FAULT_KINDS = {
   /** The step rejects and has no effect. Later steps succeed. */
   ioError: () => true,
   /** The step is cut off halfway and rejects, and so does every later write. */
-  diskFull: needsDiskSpace,
+  diskFull: isWriteStep,
   /** The process dies halfway through the step. */
   deathDuringStep: (name: string) => name in PARTIAL_EFFECTS,
   /** The step takes effect, and the process dies before it sees the result. */
@@ -75,7 +75,7 @@ export function createFaultInjector(platform: ServicePlatform, fault?: Fault) {
       return killProcess();
     }
     isDiskFull ||= kind === 'diskFull';
-    if (isDiskFull && needsDiskSpace(name)) {
+    if (isDiskFull && isWriteStep(name)) {
       throw new AppError('storageFull', `Injected ENOSPC at ${stepId}`);
     }
     const result = await method(...args);

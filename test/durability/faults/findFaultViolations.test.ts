@@ -5,14 +5,14 @@ import { findFaultViolations, listFaults, recordBaseline } from './findFaultViol
 
 // Each action here is deliberately unsafe, to show that the fault tests can fail.
 
-async function arrange(services) {
+async function arrangeOnePhoto(services) {
   const rentalId = await createRental(services);
   const { id, filePath } = await takePhoto(services, { rentalId });
   return { rentalId, photoId: id, filePath };
 }
 
 async function findFirstViolation(act, kind) {
-  const scenario = { arrange, act };
+  const scenario = { arrange: arrangeOnePhoto, act };
   const baseline = await recordBaseline(scenario);
   const [firstFault] = listFaults(baseline, kind);
   return (await findFaultViolations(scenario, baseline, [firstFault]))[0];

@@ -6,7 +6,7 @@ import { defineAction } from './defineAction';
 const DAY_MS = 86_400_000;
 
 /** The store approves the pending purchases while the app is closed. */
-async function relaunch(model, services) {
+async function relaunchApp(model, services) {
   await services.close();
   services.billing.approvePendingPurchases();
   await runLaunchTasks(await services.relaunch());
@@ -20,7 +20,7 @@ function changeClock(_model, { clock }, { durationMs, utcOffsetMinutes }) {
 }
 
 export const DEVICE_ACTIONS = [
-  defineAction('relaunch', 3, {}, relaunch),
+  defineAction('relaunch', 3, {}, relaunchApp),
   defineAction(
     'changeNetwork',
     2,

@@ -21,7 +21,7 @@ const billingArbitrary = fc.constantFrom(
   'pending',
 );
 
-async function buy(model, { context, conditions }, { productId, billing }) {
+async function runPurchase(model, { context, conditions }, { productId, billing }) {
   conditions.update({ billing });
   await buyProduct(context, productId);
   conditions.update({ billing: 'success' });
@@ -32,7 +32,7 @@ async function buy(model, { context, conditions }, { productId, billing }) {
   }
 }
 
-async function unlock({ model, rental, services, rentalId }) {
+async function runUnlock({ model, rental, services, rentalId }) {
   const unlocking = unlockRental(services.context, { rentalId });
   if (!rental.unlockedBy && model.packCredits === 0) {
     return expectRefusal(unlocking, 'noCredits');
@@ -58,10 +58,10 @@ async function runExport({ rental, services, rentalId, kind }) {
 }
 
 export const PURCHASE_ACTIONS = [
-  defineAction('buy', 4, { productId: productArbitrary, billing: billingArbitrary }, buy),
+  defineAction('buy', 4, { productId: productArbitrary, billing: billingArbitrary }, runPurchase),
   // On the same phone, a restore has nothing to add: it never brings back a credit.
   defineAction('restore', 1, {}, (_model, { context }) => restoreLifetime(context)),
-  defineRentalAction('unlock', 4, {}, unlock),
+  defineRentalAction('unlock', 4, {}, runUnlock),
   defineRentalAction(
     'export',
     3,

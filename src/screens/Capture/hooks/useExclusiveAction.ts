@@ -1,9 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { usePlatform } from '../../../components/PlatformContext';
-
-/** Longer than the gap within a double tap, and far shorter than the walk to the next shot. */
-const MIN_ACTION_INTERVAL_MS = 350;
+import { DOUBLE_TAP_WINDOW_MS } from '../../../design-system';
 
 /** Runs one action at a time and drops the others, so a double tap cannot reach the next shot. */
 export function useExclusiveAction() {
@@ -19,7 +17,7 @@ export function useExclusiveAction() {
     isBusyRef.current = true;
     setIsBusy(true);
     try {
-      await Promise.all([action(), clock.sleep(MIN_ACTION_INTERVAL_MS)]);
+      await Promise.all([action(), clock.sleep(DOUBLE_TAP_WINDOW_MS)]);
     } finally {
       isBusyRef.current = false;
       setIsBusy(false);

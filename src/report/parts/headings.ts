@@ -15,7 +15,7 @@ export interface Section {
 const SECTION_MARGIN = 20;
 const INTRODUCTION_MARGIN = 3;
 const ROW_MARGIN = 9;
-const TAG_PANEL = { paddingX: 4, paddingY: 0, radius: 3, stroke: COLORS.navy };
+const TAG_PANEL = { paddingX: 4, paddingY: 0, radius: 3, stroke: COLORS.navy, fill: COLORS.white };
 
 export function createSectionBlocks(fonts: FontSet, section: Section): Block[] {
   const { title, introduction, blocks } = section;

@@ -25,6 +25,7 @@ const THUMBNAIL_SIZES: Size[] = [
   { width: 64, height: 48 },
 ];
 const BADGE_RADIUS = 6.5;
+const TAG_INSET = 2;
 const THUMBNAIL_ROW_GAP = 5;
 const COMPACT_ROW_HEIGHT = 16;
 const PAGE_REFERENCE_WIDTH = 32;
@@ -81,13 +82,17 @@ function createThumbnailRow(
   const isImported = findThumbnailPhoto(context, mark)?.source === 'imported';
   const isDeletedByRenter = listOriginPhotos(mark).every(isDeleted);
   const details = stackBoxes([
-    joinBoxes([createMarkName(context, mark), isImported && createTag(fonts, 'Imported')], 5),
+    createMarkName(context, mark),
     createMarkReference(context, mark, (pageLabel) => joinLabels(mark.originLabel, pageLabel)),
     isDeletedByRenter && createText(fonts, 'Deleted by the renter', TEXT_STYLES.caption),
     mark.isListedOnCheckOutSheet && createText(fonts, LISTED_LABEL, TEXT_STYLES.tag),
     note ? createTruncatedText(fonts, note, TEXT_STYLES.body, width - size.width - gap) : null,
   ]);
-  const row = joinBoxes([createThumbnail(context, mark, size), details], gap);
+  const thumbnail = placeBoxes([
+    { box: createThumbnail(context, mark, size) },
+    ...(isImported ? [{ box: createTag(fonts, 'Imported'), x: TAG_INSET, y: TAG_INSET }] : []),
+  ]);
+  const row = joinBoxes([thumbnail, details], gap);
   return stackBoxes([row, createRule(width, COLORS.border)], THUMBNAIL_ROW_GAP);
 }
 

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import pLimit from 'p-limit';
 
 import { SCENES } from '../e2e/scenes';
-import { openScene, type Scene } from '../e2e/scenes/scene';
+import { findText, openScene, type Scene } from '../e2e/scenes/scene';
 import {
   applyVariant,
   DARK_VARIANT,
@@ -67,6 +67,9 @@ async function captureScene(browser: Browser, scene: Scene, options: Options): P
     for (const variant of scene.isMain ? MAIN_VARIANTS : PORTRAIT_VARIANTS) {
       await applyVariant(preview, variant);
       await preview.waitForImages();
+      if (scene.isScrolledToText) {
+        await findText(page, scene.expectedText).scrollIntoViewIfNeeded();
+      }
       await page.screenshot({ path: join(outputDirectory, `${scene.name}-${variant.name}.png`) });
     }
     if (preview.problems.length > 0) {

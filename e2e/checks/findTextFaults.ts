@@ -4,8 +4,8 @@ import type { Page } from '@playwright/test';
 function listTextFaults(): string[] {
   /** A glyph's box can exceed its line by this much, in dp. */
   const tolerance = 3;
-  /** Longer words, such as a fingerprint, have to break somewhere. */
-  const ordinaryWordPattern = /\b[A-Za-z][a-z]{1,12}\b/g;
+  /** Fingerprints, host names and package names have to break somewhere. */
+  const ordinaryWordPattern = /(?<=^|[\s“(])[A-Za-z][a-z]{1,12}(?=[.,:?”)]?(\s|$))/g;
   const root = [...document.querySelectorAll('#root, [aria-modal="true"]')].at(-1);
 
   /** Compares the text with each ancestor that bounds it, up to one that scrolls on that axis. */

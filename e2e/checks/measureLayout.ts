@@ -64,8 +64,9 @@ function listItems(): LayoutItem[] {
   }
 
   return [...(root?.querySelectorAll('*') ?? [])].flatMap((element) => {
-    // The preview's calendar stands in for the system's date picker.
-    const isAppElement = element.checkVisibility() && !element.closest('.calendar');
+    // The calendar stands in for the system's date picker, and a spinner's box never settles.
+    const isAppElement =
+      element.checkVisibility() && !element.closest('.calendar, [role="progressbar"] svg');
     const kind = isAppElement ? getKind(element) : null;
     if (kind === null) {
       return [];

@@ -56,6 +56,7 @@ export const DETAIL_SCENES: Scene[] = [
   },
   {
     name: 'detail-offline',
+    isScrolledToText: true,
     samples: 'standard',
     conditions: { isOnline: false },
     navigate: (preview) =>
@@ -65,6 +66,7 @@ export const DETAIL_SCENES: Scene[] = [
   },
   {
     name: 'detail-timestamp-failed',
+    isScrolledToText: true,
     samples: 'standard',
     conditions: { authority: 'refuse' },
     navigate: (preview) =>

@@ -26,6 +26,7 @@ export const EXPORT_SCENES: Scene[] = [
   },
   {
     name: 'export-offline',
+    isScrolledToText: true,
     samples: 'standard',
     conditions: { isOnline: false },
     async navigate(preview) {
@@ -95,5 +96,13 @@ export const EXPORT_SCENES: Scene[] = [
       pressButtons(preview, MIXED_SCRIPT_RENTAL, /^Answer a claim/, /^Front right wheel/),
     expectedText: /photos of the front right wheel/,
     primaryAction: 'Share PDF and message',
+  },
+  {
+    name: 'claim-no-photo',
+    samples: 'longestText',
+    navigate: (preview) =>
+      pressButtons(preview, MIXED_SCRIPT_RENTAL, /^Answer a claim/, /^Rear right wheel/),
+    expectedText: 'No photo shows the rear right wheel',
+    primaryAction: 'Open Export',
   },
 ];

@@ -65,4 +65,14 @@ export const PACKAGE_SCENES: Scene[] = [
     expectedText: 'This package failed the check',
     primaryAction: 'Choose another ZIP',
   },
+  {
+    name: 'package-restored',
+    samples: 'standard',
+    async navigate(preview) {
+      await checkPackage(preview, await exportPackage(preview));
+      await pressButtons(preview, 'Restore this rental');
+    },
+    expectedText: 'Rental restored',
+    primaryAction: 'Open rental',
+  },
 ];

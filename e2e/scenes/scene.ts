@@ -15,6 +15,8 @@ export interface Scene extends Pick<OpenOptions, 'samples' | 'conditions'> {
   navigate?(preview: Preview): Promise<unknown>;
   /** A text or an accessibility label that is visible only once the scene has been reached. */
   expectedText: string | RegExp;
+  /** Screenshots scroll to `expectedText`, which a small display would hide. */
+  isScrolledToText?: boolean;
   /** The label of the button that must stay reachable. */
   primaryAction: string | RegExp;
 }

@@ -5,6 +5,7 @@ import type { DisplayGeometry } from '../../platform/views';
 
 const MIN_WIDE_SIDE = 600;
 const MIN_TWO_PANE_WIDTH = 640;
+const MIN_REGULAR_PANE_WIDTH = 360;
 const MIN_TALL_HEIGHT = 480;
 const LARGE_FONT_SCALE = 1.3;
 
@@ -20,6 +21,8 @@ export interface DisplayLayout extends DisplayGeometry {
   hasTallPanes: boolean;
   /** A phone in landscape, where bars give their padding to the content. */
   isShort: boolean;
+  /** A pane is as narrow as a small phone, so crowded rows drop their icon. */
+  isNarrow: boolean;
   /** Rows that hold several labels should stack. */
   isTextLarge: boolean;
 }
@@ -34,15 +37,17 @@ export function useDisplayLayout(): DisplayLayout {
   const { width, height } = useWindowDimensions();
   const geometry = useContext(GeometryContext);
   const isWide = Math.min(width, height) >= MIN_WIDE_SIDE || geometry.fold !== null;
+  const hasTwoPanes = isWide || width >= MIN_TWO_PANE_WIDTH;
   return {
     ...geometry,
     width,
     height,
     isLandscape: width > height,
     isWide,
-    hasTwoPanes: isWide || width >= MIN_TWO_PANE_WIDTH,
+    hasTwoPanes,
     hasTallPanes: isWide && geometry.fold?.posture !== 'tabletop',
     isShort: height < MIN_TALL_HEIGHT,
+    isNarrow: (hasTwoPanes ? width / 2 : width) < MIN_REGULAR_PANE_WIDTH,
     isTextLarge: geometry.fontScale >= LARGE_FONT_SCALE,
   };
 }

@@ -16,7 +16,7 @@ interface ChoiceCardProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'ico
 
 export function ChoiceCard({ value, isSelected, onPress, ...row }: ChoiceCardProps) {
   const styles = useStyles();
-  const { isTextLarge } = useDisplayLayout();
+  const { isTextLarge, isNarrow } = useDisplayLayout();
   const valueText = value ? <Text variant="cardTitle">{value}</Text> : null;
   return (
     <TouchableCard
@@ -28,6 +28,7 @@ export function ChoiceCard({ value, isSelected, onPress, ...row }: ChoiceCardPro
     >
       <ListRow
         {...row}
+        icon={isNarrow && value ? undefined : row.icon}
         trailing={
           <Row>
             {!isTextLarge && valueText}

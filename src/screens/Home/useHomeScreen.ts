@@ -33,7 +33,8 @@ function useRentalSummaries() {
   // Unsubscribing while another screen is in front avoids reloading the list after every photo.
   const skip = !useIsFocused();
   const firstPage = useListRentalsQuery({ limit: FIRST_PAGE_SIZE }, { skip });
-  const hasMore = firstPage.data?.length === FIRST_PAGE_SIZE;
+  // Deferred, so that the first page is drawn before the full list is read.
+  const hasMore = useDeferredValue(firstPage.data?.length === FIRST_PAGE_SIZE);
   const fullList = useListRentalsQuery({}, { skip: skip || !hasMore });
   return hasMore && (fullList.data || fullList.error) ? fullList : firstPage;
 }

@@ -12,6 +12,7 @@ import { formatNumber } from '../../domain/format';
 import { STAGE_LABELS } from '../../domain/labels';
 import type { RentalRecord, StageKind } from '../../domain/types';
 import type { ScreenProps } from '../../navigation/routes';
+import { DashboardPhotos } from './components/DashboardPhotos';
 import { ReadingFields } from './components/ReadingFields';
 import { useStageFormScreen } from './useStageFormScreen';
 
@@ -48,6 +49,7 @@ function StageFormView({ record, stageKind, title }: StageFormViewProps) {
         header={<Header title={title} subtitle={record.rental.vehicleLabel} />}
         secondary={
           <>
+            <DashboardPhotos record={record} stageKind={stageKind} />
             <SectionTitle title="Anything else" />
             <Card>
               <FormTextField

@@ -125,7 +125,7 @@ describe('an export that does not finish', () => {
 
     await app.pressButton('Cancel');
 
-    await waitFor(() => expect(screen.queryByText('Packing the ZIP')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Packing the ZIP')).not.toBeOnTheScreen());
     expect((await app.read(getRentalRecord, rentalId)).exports).toEqual([]);
     expect(app.shareSheet.shares).toEqual([]);
   });

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useDisplayLayout } from '../../../components/layout';
 import { PhotoImage } from '../../../components/photo/PhotoImage';
 import { Icon, IconButton, ListRow, Row, Touchable } from '../../../components/ui';
 import { StandingPosition } from '../../../components/vehicle/StandingPosition';
@@ -21,6 +22,7 @@ const THUMBNAIL_WIDTH = 64;
 
 export function ChecklistRow({ capture, shot }: { capture: Capture; shot: Shot }) {
   const styles = useStyles();
+  const { isTextLarge } = useDisplayLayout();
   const { scope } = capture;
   const title = describeShot(scope, shot);
   const photo = getShotPhotos(scope, shot).at(-1);
@@ -29,6 +31,14 @@ export function ChecklistRow({ capture, shot }: { capture: Capture; shot: Shot }
   const isCurrent = isSameShot(shot, capture.shot);
   const subtitle = joinLabels(describeShotStatus(scope, shot), issue && `Looks ${issue}`);
   const statusIcon = STATUS_ICONS[getShotStatus(scope, shot)];
+
+  const thumbnail = photo ? (
+    <PhotoImage photo={photo} size="thumbnail" label={title} style={styles.thumbnail} />
+  ) : (
+    <View style={[styles.thumbnail, styles.diagram]}>
+      <StandingPosition slotKey={shot.slotKey} size={sizes.iconDisc} />
+    </View>
+  );
 
   function jumpToShot() {
     capture.selectShot(shot);
@@ -45,15 +55,7 @@ export function ChecklistRow({ capture, shot }: { capture: Capture; shot: Shot }
         <ListRow
           title={title}
           subtitle={subtitle}
-          leading={
-            photo ? (
-              <PhotoImage photo={photo} size="thumbnail" label={title} style={styles.thumbnail} />
-            ) : (
-              <View style={[styles.thumbnail, styles.diagram]}>
-                <StandingPosition slotKey={shot.slotKey} size={sizes.iconDisc} />
-              </View>
-            )
-          }
+          leading={isTextLarge ? undefined : thumbnail}
           trailing={
             issue ? (
               <Icon name="alert-circle" size="large" color="warning" />

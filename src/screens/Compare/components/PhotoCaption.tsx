@@ -21,7 +21,7 @@ export function PhotoCaption({ record, stageKind, photo }: PhotoCaptionProps) {
         {photo?.source === 'imported' && <ImportedBadge />}
       </Row>
       {photo && (
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {formatInstant(photo.capturedAt, photo.utcOffsetMinutes, 'dateTime')}
         </Text>
       )}

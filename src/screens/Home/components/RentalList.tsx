@@ -38,6 +38,8 @@ export function RentalList({ items, emptyView }: RentalListProps) {
   }
   return (
     <FlashList
+      // FlashList keeps the row heights of its previous column count.
+      key={columnCount}
       data={items}
       numColumns={columnCount}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.rental.id)}

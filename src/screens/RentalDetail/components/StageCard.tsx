@@ -1,3 +1,4 @@
+import { useDisplayLayout } from '../../../components/layout';
 import {
   Badge,
   Card,
@@ -84,6 +85,7 @@ export function StageCard({ detail, stageKind }: StageCardProps) {
 
 function StageHeading({ detail, stageKind }: StageCardProps) {
   const styles = useStyles();
+  const { isNarrow } = useDisplayLayout();
   const { record, navigation } = detail;
   const { status } = record.stages[stageKind];
   const isFinished = status === 'finished';
@@ -91,6 +93,11 @@ function StageHeading({ detail, stageKind }: StageCardProps) {
   const progress = isBlocked
     ? 'After pickup is finished'
     : `${countGuidedShots(record, stageKind)} of ${GUIDED_SLOT_KEYS.length} shots`;
+  const disc = isFinished ? (
+    <IconDisc icon="checkmark" tone="success" />
+  ) : (
+    <IconDisc icon={isBlocked ? 'lock-closed-outline' : 'camera'} />
+  );
   const openStage = () =>
     isFinished
       ? navigation.navigate('Gallery', { rentalId: record.rental.id, stageKind })
@@ -103,11 +110,7 @@ function StageHeading({ detail, stageKind }: StageCardProps) {
         onPress={openStage}
         style={styles.stageHeading}
       >
-        {isFinished ? (
-          <IconDisc icon="checkmark" tone="success" />
-        ) : (
-          <IconDisc icon={isBlocked ? 'lock-closed-outline' : 'camera'} />
-        )}
+        {!isNarrow && disc}
         <Stack style={styles.stageTitle}>
           <Text variant="cardTitle">{STAGE_LABELS[stageKind]}</Text>
           <Text variant="secondary" color="textSecondary">

@@ -22,7 +22,7 @@ export function BackupNotice({ detail }: { detail: RentalDetail }) {
       {onlyCopyWarning && (
         <Notice
           tone="warning"
-          icon="phone-portrait"
+          icon="phone-portrait-outline"
           message={onlyCopyWarning}
           action={{ label: 'Export a backup', onPress: () => detail.openScreen('Export') }}
         />

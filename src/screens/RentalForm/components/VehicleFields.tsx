@@ -18,7 +18,7 @@ export function VehicleFields({ form: { control, setFocus } }: { form: RentalFor
           control={control}
           name="vehicleLabel"
           label="Vehicle"
-          placeholder="For example, white hatchback"
+          placeholder="For example, blue estate"
           hint="This is all you need to start. The rest is optional."
           enterKeyHint="next"
           submitBehavior="submit"

@@ -16,7 +16,7 @@ export function EvidenceSection({ onExport, onCheckPackage }: EvidenceSectionPro
       <Card>
         <Notice
           tone="warning"
-          icon="phone-portrait"
+          icon="phone-portrait-outline"
           message="This phone holds the only copy of your photos. They aren’t in any cloud backup."
         />
         <LinkRow

@@ -1,3 +1,6 @@
+// Installs `globalThis.expo`, which icons need in a browser and inline requires would defer.
+import 'expo-modules-core';
+
 import { registerRootComponent } from 'expo';
 
 import { PreviewApp } from './browser/PreviewApp';

@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/pressButton';
 
 /** Where each EXIF orientation stores the corner that is shown at the top left (TIFF 6.0, tag 274). */
 const STORED_CORNERS = {
@@ -39,10 +40,6 @@ async function readQuarterColors(image: Locator) {
       return data[offset] > data[offset + 2] ? 'red' : 'blue';
     }),
   );
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function dragHorizontally(page: Page, from: { x: number; y: number }, distance: number) {

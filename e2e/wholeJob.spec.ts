@@ -1,17 +1,14 @@
-import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import type { Download, Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 
+import { computeSha256 } from '../test/support/computeSha256';
 import { readPdf } from '../test/support/readPdf';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/pressButton';
 
 const GUIDED_SHOT_COUNT = 22;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function photographStage(page: Page, stageKind: string) {
   await pressButton(page, `Start ${stageKind} photos`);
@@ -55,9 +52,7 @@ test('a renter goes from a new rental to a PDF and a ZIP that hold every photo',
 
   const entries = unzipSync(zip);
   const { photos } = JSON.parse(Buffer.from(entries['manifest.json']).toString());
-  const originalHashes = photos.map(({ file }) =>
-    createHash('sha256').update(entries[file]).digest('hex'),
-  );
+  const originalHashes = photos.map(({ file }) => computeSha256(entries[file]));
   const reportText = readPdf(pdf).text.replaceAll(' ', '');
   expect(originalHashes).toHaveLength(2 * GUIDED_SHOT_COUNT);
   expect(originalHashes).toEqual(photos.map(({ sha256 }) => sha256));

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { exportFullPackage } from '../dev/node/exportFullPackage';
 import { withScratchDirectory } from '../dev/node/withScratchDirectory';
 import { openSampleDevice } from '../dev/samples/sampleDevice';
-import { AUTHORITY_CERTIFICATE_PEM } from '../dev/timestamps/fakeTimestampClient';
+import { AUTHORITY_CERTIFICATE_PEM } from '../dev/timestamps/developmentCredentials';
 import { DEFAULT_EXPORT_OPTIONS } from '../src/domain/exportOptions';
 import { closeServices } from '../src/services/openServices';
 import { recordSampleRental } from './samplePackage/sampleRental';

@@ -51,7 +51,7 @@ export async function writeTemporaryFile(content: Blob, extension: string): Prom
 export const browserFileStorage: FileStorage = {
   evidenceDirectory,
   cacheDirectory,
-  async makeDirectory(path) {
+  async createDirectory(path) {
     await opfs.getDirectory(path, { create: true });
   },
   async copyFile(sourcePath, destinationPath) {

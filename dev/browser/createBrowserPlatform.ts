@@ -43,7 +43,7 @@ async function grantPermissions(): Promise<void> {
 
 export async function createBrowserPlatform(billing: Billing): Promise<AppPlatform> {
   const { databasePath, installationIdPath, cacheDirectory } = getDevicePaths(DEVICE_DIRECTORY);
-  await browserFileStorage.makeDirectory(cacheDirectory);
+  await browserFileStorage.createDirectory(cacheDirectory);
   const installationId = await ensureInstallationId(browserFileStorage, installationIdPath);
   const photoCount = Number(await (await fetchFromServer('photo-count')).text());
   const storage = {

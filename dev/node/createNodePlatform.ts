@@ -25,7 +25,7 @@ export async function createNodePlatform({
   const rootDirectory = resolve(directory).replaceAll(sep, '/');
   const { databasePath, installationIdPath } = getDevicePaths(rootDirectory);
   const files = createNodeFileStorage(rootDirectory);
-  await files.makeDirectory(files.cacheDirectory);
+  await files.createDirectory(files.cacheDirectory);
   const installationId = await ensureInstallationId(files, installationIdPath);
   const clock = overrides.clock ?? systemClock;
   return {

@@ -63,7 +63,7 @@ export function createNodeFileStorage(rootDirectory: string): FileStorage {
   return {
     evidenceDirectory,
     cacheDirectory,
-    makeDirectory: (path) => mapStorageFull(fs.mkdir(path, { recursive: true })),
+    createDirectory: (path) => mapStorageFull(fs.mkdir(path, { recursive: true })),
     copyFile: (sourcePath, destinationPath) =>
       mapStorageFull(fs.copyFile(sourcePath, destinationPath, constants.COPYFILE_EXCL)),
     moveFile,

@@ -3,8 +3,6 @@ import { TIMESTAMP_TIMEOUT_MS } from '../../src/evidence/timestamp/timestampLimi
 import type { Clock } from '../../src/platform/device';
 import type { TimestampClient } from '../../src/platform/timestampClient';
 
-export { AUTHORITY_CERTIFICATE_PEM } from './developmentCredentials';
-
 export type AuthorityBehavior = 'grant' | 'refuse' | 'silent';
 
 interface FakeTimestampClientOptions {

@@ -1,7 +1,7 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { DatabaseConnection, SqlValue } from '../platform/database';
-import { EVIDENCE_DIRECTORY, makeDirectoryExcludedFromBackup } from './directories';
+import { EVIDENCE_DIRECTORY, createDirectoryExcludedFromBackup } from './directories';
 import { toFileUri } from './fileUri';
 import { translateStorageErrors } from './storageErrors';
 
@@ -23,7 +23,7 @@ async function queryRows(
 }
 
 export async function openDatabase(): Promise<DatabaseConnection> {
-  await makeDirectoryExcludedFromBackup(EVIDENCE_DIRECTORY);
+  await createDirectoryExcludedFromBackup(EVIDENCE_DIRECTORY);
   const database = await openDatabaseAsync(
     DATABASE_FILE_NAME,
     { useNewConnection: true },

@@ -12,6 +12,6 @@ export function isDurablePath(path: string): boolean {
 }
 
 /** On iOS the flag covers everything below `path`. Android's manifest has the same effect. */
-export function makeDirectoryExcludedFromBackup(path: string): Promise<void> {
+export function createDirectoryExcludedFromBackup(path: string): Promise<void> {
   return mkdir(path, { NSURLIsExcludedFromBackupKey: true });
 }

@@ -27,11 +27,11 @@ function withFileHandle<T>(path: string, mode: FileMode, operate: (handle: FileH
 // Neither file library flushes, so the next three functions do it for durable paths. A new name
 // is durable only once its parent directory is flushed.
 
-async function makeDirectory(path: string): Promise<void> {
+async function createDirectory(path: string): Promise<void> {
   if (!isDurablePath(path)) {
     await FileSystem.mkdir(path);
   } else if (!(await FileSystem.exists(path))) {
-    await makeDirectory(getParentDirectory(path));
+    await createDirectory(getParentDirectory(path));
     await FileSystem.mkdir(path);
     await flushPath(getParentDirectory(path));
   }
@@ -69,7 +69,7 @@ export const fileStorage: FileStorage = {
   evidenceDirectory: EVIDENCE_DIRECTORY,
   cacheDirectory: CACHE_DIRECTORY,
 
-  makeDirectory: (path) => translateStorageErrors(() => makeDirectory(path)),
+  createDirectory: (path) => translateStorageErrors(() => createDirectory(path)),
 
   async copyFile(sourcePath, destinationPath) {
     await assertPathIsUnused(destinationPath);

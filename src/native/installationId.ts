@@ -2,7 +2,7 @@ import { exists, readFile, writeFile } from '@dr.pogodin/react-native-fs';
 import { nanoid } from 'nanoid';
 import pLimit from 'p-limit';
 
-import { INSTALLATION_DIRECTORY, makeDirectoryExcludedFromBackup } from './directories';
+import { INSTALLATION_DIRECTORY, createDirectoryExcludedFromBackup } from './directories';
 import { fileStorage } from './fileStorage';
 
 const ID_PATH = `${INSTALLATION_DIRECTORY}/id`;
@@ -12,7 +12,7 @@ const PARTIAL_ID_PATH = `${ID_PATH}.partial`;
 const serialize = pLimit(1);
 
 async function createIdFile(): Promise<void> {
-  await makeDirectoryExcludedFromBackup(INSTALLATION_DIRECTORY);
+  await createDirectoryExcludedFromBackup(INSTALLATION_DIRECTORY);
   await writeFile(PARTIAL_ID_PATH, nanoid());
   await fileStorage.moveFile(PARTIAL_ID_PATH, ID_PATH);
 }

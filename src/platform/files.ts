@@ -11,7 +11,7 @@ export interface ByteRange {
 /**
  * Paths are absolute, use `/` and have no `file://` scheme. Every write requires its parent
  * directory to exist, and rejects with `AppError('storageFull')` when the disk is full.
- * In the evidence directory, a result of `makeDirectory`, `moveFile` or `writeBytes` survives a
+ * In the evidence directory, a result of `createDirectory`, `moveFile` or `writeBytes` survives a
  * power cut on a phone; a copy or an append does so only after it is moved.
  */
 export interface FileStorage {
@@ -20,7 +20,7 @@ export interface FileStorage {
   /** The system may empty it. The share sheet can read only from here. */
   readonly cacheDirectory: string;
   /** Creates missing parents too, and succeeds if `path` exists. */
-  makeDirectory(path: string): Promise<void>;
+  createDirectory(path: string): Promise<void>;
   /** The destination must not exist. */
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** An atomic rename within one volume. The destination must not exist. */

@@ -9,7 +9,7 @@ export async function withTemporaryDirectory<Result>(
 ): Promise<Result> {
   const { files } = context.platform;
   const directory = `${getTemporaryRoot(context)}/${createId()}`;
-  await files.makeDirectory(directory);
+  await files.createDirectory(directory);
   try {
     return await work(directory);
   } finally {

@@ -9,11 +9,11 @@ import {
   readSharedPdf,
   waitForShare,
   WATERMARK,
-} from '../screens/Export/exportDriver';
-import { setUpRental } from '../services/exports/exportSetup';
+} from '../support/exportDriver';
+import { createExportFixture } from '../support/createExportFixture';
 
 test('check 8: the full package of a locked rental with 0 credits opens Purchase', async () => {
-  const app = await openExport((await setUpRental({ isUnlocked: false })).services);
+  const app = await openExport((await createExportFixture({ isUnlocked: false })).services);
 
   await app.pressButton('Unlock and export');
 
@@ -22,7 +22,7 @@ test('check 8: the full package of a locked rental with 0 credits opens Purchase
 });
 
 test('check 8: the PDF preview of a locked rental exports with the watermark', async () => {
-  const app = await openExport((await setUpRental({ isUnlocked: false })).services);
+  const app = await openExport((await createExportFixture({ isUnlocked: false })).services);
 
   await pressControl(app, 'radio', /PDF preview/);
   await app.pressButton('Export preview');
@@ -32,7 +32,7 @@ test('check 8: the PDF preview of a locked rental exports with the watermark', a
 });
 
 test('check 9: unlocking with 3 credits and exporting twice spends one credit', async () => {
-  const { services, context, rentalId } = await setUpRental({ isUnlocked: false });
+  const { services, context, rentalId } = await createExportFixture({ isUnlocked: false });
   await buyProduct(context, 'pack3');
   const app = await openExport(services);
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCaptureRental, findHeading, openCapture } from '../screens/Capture/captureDriver';
+import { findHeading, openCapture } from '../support/captureDriver';
+import { createRentalFixture } from '../support/createRentalFixture';
 
 test('check 3: 22 guided shots, Finish and Skip give a finished pickup with hashes and a timeline', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
 
   for (let position = 1; position <= 22; position++) {
     await screen.findByText(new RegExp(`· ${position} of 22$`));

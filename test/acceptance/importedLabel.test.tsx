@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { waitForShare } from '../screens/Export/exportDriver';
+import { createJpegFile } from '../support/createJpegFile';
+import { waitForShare } from '../support/exportDriver';
 import { buyAndUnlock, readPackage } from '../support/exportPackage';
-import { completeStage, createJpegFile, takePhoto } from '../support/factories';
+import { completeStage, takePhoto } from '../support/factories';
 import { openRental } from '../support/openRental';
 import { readPdf } from '../support/readPdf';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { updateSettings } from '../../src/services/settings/updateSettings';
-import { pressControl, readSharedPdf, waitForShare } from '../screens/Export/exportDriver';
+import { pressControl, readSharedPdf, waitForShare } from '../support/exportDriver';
 import { createTestServices } from '../support/createTestServices';
 import { createRental } from '../support/factories';
 import { renderApp } from '../support/renderApp';

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createMapboxImageProvider } from '../../src/evidence/mapboxImageProvider';
 import { createHttpTimestampClient } from '../../src/evidence/timestamp/httpTimestampClient';
-import { waitForShare } from '../screens/Export/exportDriver';
+import { waitForShare } from '../support/exportDriver';
 import { createTestServices } from '../support/createTestServices';
 import { renderApp } from '../support/renderApp';
 

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { createCaptureRental, openCapture } from '../screens/Capture/captureDriver';
+import { openCapture } from '../support/captureDriver';
+import { createRentalFixture } from '../support/createRentalFixture';
 
 /** A derived image's file is named after its photo. */
 async function findImageUri(container, label) {
@@ -9,11 +10,11 @@ async function findImageUri(container, label) {
 }
 
 test('check 4: at return, the front left wheel shows its pickup photo, and a tap overlays it at 40%', async () => {
-  const rental = await createCaptureRental();
-  await rental.takePhoto({ slotKey: 'exterior_front' });
-  const wheelPhoto = await rental.takePhoto({ slotKey: 'wheel_front_left' });
-  await rental.finishPickup();
-  const app = await openCapture(rental);
+  const fixture = await createRentalFixture();
+  await fixture.takePhoto({ slotKey: 'exterior_front' });
+  const wheelPhoto = await fixture.takePhoto({ slotKey: 'wheel_front_left' });
+  await fixture.finishStage();
+  const app = await openCapture(fixture);
 
   await app.pressButton(/^Front left wheel · Remaining/);
   const thumbnail = screen.getByLabelText('Overlay pickup photo');

@@ -1,4 +1,4 @@
-import { openExport, waitForShare } from '../screens/Export/exportDriver';
+import { openExport, waitForShare } from '../support/exportDriver';
 import { computeSha256 } from '../support/computeSha256';
 import { createTestServices } from '../support/createTestServices';
 import { buyAndUnlock, readPackage } from '../support/exportPackage';

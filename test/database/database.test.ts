@@ -6,7 +6,7 @@ import { openDatabase } from '../../src/database/database';
 import { MIGRATIONS } from '../../src/database/migrate';
 import { readSettings, writeSettings } from '../../src/database/settingsQueries';
 import { AppError } from '../../src/domain/errors/AppError';
-import { createTemporaryDirectory } from '../support/createTestPlatform';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 
 const ALL_OFF = { isLocationEnabled: false, isTimestampDefault: false, isMapEnabled: false };
 

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { deleteRentalRow } from '../../src/database/rentalQueries';
 import { insertRentalRecord } from '../../src/database/rentalRecordQueries';
-import { createRentalFixture } from '../services/rentalFixture';
+import { createRentalFixture } from '../support/createRentalFixture';
 
 const formatPurchaseRow = (id) => `('${id}', 'pack1', 'transaction-1', 1, '2026-10-12')`;
 

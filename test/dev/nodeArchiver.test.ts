@@ -3,7 +3,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 
 import { nodeArchiver } from '../../dev/node/nodeArchiver';
 import { listFiles } from '../../dev/node/nodeFileStorage';
-import { createTemporaryDirectory } from '../support/createTestPlatform';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 
 let directory;
 let zipPath;

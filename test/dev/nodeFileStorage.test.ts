@@ -1,5 +1,5 @@
 import { createNodeFileStorage } from '../../dev/node/nodeFileStorage';
-import { createTemporaryDirectory } from '../support/createTestPlatform';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 
 const ABC = Uint8Array.of(0x61, 0x62, 0x63);
 

@@ -1,5 +1,5 @@
 import { openNodeDatabase } from '../../dev/node/openNodeDatabase';
-import { createTemporaryDirectory } from '../support/createTestPlatform';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 
 let databasePath;
 let connection;

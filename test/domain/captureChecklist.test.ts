@@ -1,13 +1,13 @@
 import { getChecklist } from '../../src/domain/captureChecklist';
-import { createCaptureRental } from './createCaptureRental';
+import { createRentalFixture } from '../support/createRentalFixture';
 
 const getGroupShots = (scope, name) =>
   getChecklist(scope).find(({ group }) => group === name).shots;
 
 test('groups the shots as the specification does, with the optional groups last', async () => {
-  const rental = await createCaptureRental();
+  const fixture = await createRentalFixture();
 
-  const checklist = getChecklist(await rental.getScope());
+  const checklist = getChecklist(await fixture.getCaptureScope());
 
   expect(checklist.map(({ group, shots }) => [group, shots.length])).toEqual([
     ['exterior', 8],
@@ -22,18 +22,20 @@ test('groups the shots as the specification does, with the optional groups last'
 });
 
 test('return offers the receipt as its paperwork', async () => {
-  const rental = await createCaptureRental();
+  const fixture = await createRentalFixture();
 
-  expect(getGroupShots(await rental.getScope('return'), 'paperwork')).toMatchObject([
+  expect(getGroupShots(await fixture.getCaptureScope('return'), 'paperwork')).toMatchObject([
     { slotKey: 'paperwork_return_receipt' },
   ]);
 });
 
 test('pickup does not offer damage that was marked at return', async () => {
-  const rental = await createCaptureRental();
-  await rental.takePhoto({ zone: 'bonnet' });
-  await rental.finishPickup();
-  await rental.takePhoto({ stageKind: 'return', zone: 'roof' });
+  const fixture = await createRentalFixture();
+  await fixture.takePhoto({ zone: 'bonnet' });
+  await fixture.finishStage();
+  await fixture.takePhoto({ stageKind: 'return', zone: 'roof' });
 
-  expect(getGroupShots(await rental.getScope(), 'damage')).toMatchObject([{ zone: 'bonnet' }]);
+  expect(getGroupShots(await fixture.getCaptureScope(), 'damage')).toMatchObject([
+    { zone: 'bonnet' },
+  ]);
 });

@@ -9,25 +9,25 @@ import {
 } from '../../src/domain/captureLap';
 import { createNewDamageShot, createSlotShot } from '../../src/domain/captureShots';
 import { GUIDED_SLOT_KEYS } from '../../src/domain/slots';
-import { createCaptureRental } from './createCaptureRental';
+import { createRentalFixture } from '../support/createRentalFixture';
 
 const getSlotKeys = (shots) => shots.map(({ slotKey }) => slotKey);
 
 describe('getLap', () => {
   test('pickup asks for the 22 guided shots, whatever else was photographed', async () => {
-    const rental = await createCaptureRental();
-    await rental.takePhoto({ zone: 'bonnet' });
-    await rental.takePhoto({ slotKey: 'extra_roof' });
+    const fixture = await createRentalFixture();
+    await fixture.takePhoto({ zone: 'bonnet' });
+    await fixture.takePhoto({ slotKey: 'extra_roof' });
 
-    expect(getSlotKeys(getLap(await rental.getScope()))).toEqual(GUIDED_SLOT_KEYS);
+    expect(getSlotKeys(getLap(await fixture.getCaptureScope()))).toEqual(GUIDED_SLOT_KEYS);
   });
 
   test('return asks for a pickup mark right after the clearest view of its zone', async () => {
-    const rental = await createCaptureRental();
-    const { damageMarkId } = await rental.takePhoto({ zone: 'sill_left' });
-    await rental.finishPickup();
+    const fixture = await createRentalFixture();
+    const { damageMarkId } = await fixture.takePhoto({ zone: 'sill_left' });
+    await fixture.finishStage();
 
-    const lap = getLap(await rental.getScope('return'));
+    const lap = getLap(await fixture.getCaptureScope('return'));
 
     expect(lap.slice(3, 6)).toMatchObject([
       { slotKey: 'exterior_left' },
@@ -37,46 +37,46 @@ describe('getLap', () => {
   });
 
   test('return ends with the optional shots taken at pickup, but not its paperwork', async () => {
-    const rental = await createCaptureRental();
-    await rental.takePhoto({ slotKey: 'extra_keys' });
-    await rental.takePhoto({ slotKey: 'paperwork_agreement' });
-    await rental.finishPickup();
+    const fixture = await createRentalFixture();
+    await fixture.takePhoto({ slotKey: 'extra_keys' });
+    await fixture.takePhoto({ slotKey: 'paperwork_agreement' });
+    await fixture.finishStage();
 
-    const lap = getLap(await rental.getScope('return'));
+    const lap = getLap(await fixture.getCaptureScope('return'));
 
     expect(getSlotKeys(lap)).toEqual([...GUIDED_SLOT_KEYS, 'extra_keys']);
   });
 
   test('return does not ask for damage first marked at return', async () => {
-    const rental = await createCaptureRental();
-    await rental.takePhoto();
-    await rental.finishPickup();
-    await rental.takePhoto({ stageKind: 'return', zone: 'roof' });
+    const fixture = await createRentalFixture();
+    await fixture.takePhoto();
+    await fixture.finishStage();
+    await fixture.takePhoto({ stageKind: 'return', zone: 'roof' });
 
-    expect(getLap(await rental.getScope('return'))).toHaveLength(22);
+    expect(getLap(await fixture.getCaptureScope('return'))).toHaveLength(22);
   });
 });
 
 describe('findResumeShot', () => {
   test('a new stage starts at the front', async () => {
-    const rental = await createCaptureRental();
+    const fixture = await createRentalFixture();
 
-    expect(findResumeShot(await rental.getScope()).slotKey).toBe('exterior_front');
+    expect(findResumeShot(await fixture.getCaptureScope()).slotKey).toBe('exterior_front');
   });
 
   test('resumes after the latest shot, not at the first gap', async () => {
-    const rental = await createCaptureRental();
-    await rental.takePhoto({ slotKey: 'exterior_rear' });
+    const fixture = await createRentalFixture();
+    await fixture.takePhoto({ slotKey: 'exterior_rear' });
 
-    expect(findResumeShot(await rental.getScope()).slotKey).toBe('glass_rear');
+    expect(findResumeShot(await fixture.getCaptureScope()).slotKey).toBe('glass_rear');
   });
 
   test('a finished stage has no lap to resume', async () => {
-    const rental = await createCaptureRental();
-    await rental.takePhoto();
-    await rental.finishPickup();
+    const fixture = await createRentalFixture();
+    await fixture.takePhoto();
+    await fixture.finishStage();
 
-    expect(findResumeShot(await rental.getScope())).toBeUndefined();
+    expect(findResumeShot(await fixture.getCaptureScope())).toBeUndefined();
   });
 });
 
@@ -84,32 +84,34 @@ describe('findNextShot', () => {
   const findNextSlotKey = (scope, slotKey) => findNextShot(scope, createSlotShot(slotKey))?.slotKey;
 
   test('passes over taken and skipped shots', async () => {
-    const rental = await createCaptureRental();
-    await rental.takePhoto({ slotKey: 'exterior_front_left' });
-    await rental.skipSlots(['wheel_front_left']);
+    const fixture = await createRentalFixture();
+    await fixture.takePhoto({ slotKey: 'exterior_front_left' });
+    await fixture.skipSlots(['wheel_front_left']);
 
-    expect(findNextSlotKey(await rental.getScope(), 'exterior_front')).toBe('exterior_left');
+    expect(findNextSlotKey(await fixture.getCaptureScope(), 'exterior_front')).toBe(
+      'exterior_left',
+    );
   });
 
   test('wraps around to a shot that was jumped over', async () => {
-    const rental = await createCaptureRental();
+    const fixture = await createRentalFixture();
 
-    expect(findNextSlotKey(await rental.getScope(), 'energy_level')).toBe('exterior_front');
+    expect(findNextSlotKey(await fixture.getCaptureScope(), 'energy_level')).toBe('exterior_front');
   });
 
   test('finds nothing after the only remaining shot', async () => {
-    const rental = await createCaptureRental();
-    await rental.skipSlots(GUIDED_SLOT_KEYS.slice(1));
+    const fixture = await createRentalFixture();
+    await fixture.skipSlots(GUIDED_SLOT_KEYS.slice(1));
 
-    expect(findNextSlotKey(await rental.getScope(), 'exterior_front')).toBeUndefined();
+    expect(findNextSlotKey(await fixture.getCaptureScope(), 'exterior_front')).toBeUndefined();
   });
 
   test('passes over a skipped pickup mark', async () => {
-    const rental = await createCaptureRental();
-    const { damageMarkId } = await rental.takePhoto({ zone: 'bonnet' });
-    await rental.finishPickup();
+    const fixture = await createRentalFixture();
+    const { damageMarkId } = await fixture.takePhoto({ zone: 'bonnet' });
+    await fixture.finishStage();
 
-    const scope = await rental.getScope('return', [damageMarkId]);
+    const scope = await fixture.getCaptureScope('return', [damageMarkId]);
 
     expect(findNextSlotKey(scope, 'exterior_front')).toBe('exterior_front_left');
   });
@@ -118,16 +120,20 @@ describe('findNextShot', () => {
     ['electric', 'extra_charging_cable'],
     ['fuel', 'extra_sill_right'],
   ])('after the spare wheel, a %s car is asked for %s', async (powerType, expectedSlotKey) => {
-    const rental = await createCaptureRental({ powerType });
+    const fixture = await createRentalFixture({ fields: { powerType } });
 
-    expect(findNextSlotKey(await rental.getScope(), 'extra_spare_wheel')).toBe(expectedSlotKey);
+    expect(findNextSlotKey(await fixture.getCaptureScope(), 'extra_spare_wheel')).toBe(
+      expectedSlotKey,
+    );
   });
 
   test('the last optional shot leads back to an unfinished lap', async () => {
-    const rental = await createCaptureRental();
-    await rental.takePhoto();
+    const fixture = await createRentalFixture();
+    await fixture.takePhoto();
 
-    expect(findNextSlotKey(await rental.getScope(), 'extra_keys')).toBe('exterior_front_left');
+    expect(findNextSlotKey(await fixture.getCaptureScope(), 'extra_keys')).toBe(
+      'exterior_front_left',
+    );
   });
 });
 
@@ -138,18 +144,18 @@ describe('isAdvancedByPhoto', () => {
     ['paperwork', createSlotShot('paperwork_agreement'), false],
     ['added damage', createNewDamageShot('roof'), false],
   ])('for %s', async (_name, shot, expected) => {
-    const rental = await createCaptureRental();
+    const fixture = await createRentalFixture();
 
-    expect(isAdvancedByPhoto(await rental.getScope(), shot)).toBe(expected);
+    expect(isAdvancedByPhoto(await fixture.getCaptureScope(), shot)).toBe(expected);
   });
 
   test('a second return photo of a pickup mark does not advance', async () => {
-    const rental = await createCaptureRental();
-    const photo = await rental.takePhoto({ zone: 'bonnet' });
-    await rental.finishPickup();
-    await rental.takePhoto({ stageKind: 'return', damageMarkId: photo.damageMarkId });
+    const fixture = await createRentalFixture();
+    const photo = await fixture.takePhoto({ zone: 'bonnet' });
+    await fixture.finishStage();
+    await fixture.takePhoto({ stageKind: 'return', damageMarkId: photo.damageMarkId });
 
-    expect(isAdvancedByPhoto(await rental.getScope('return'), photo)).toBe(false);
+    expect(isAdvancedByPhoto(await fixture.getCaptureScope('return'), photo)).toBe(false);
   });
 });
 
@@ -157,18 +163,18 @@ describe('getStepAction', () => {
   const frontShot = createSlotShot('exterior_front');
 
   test('a taken shot offers Next, so that its photo is not marked as skipped', async () => {
-    const rental = await createCaptureRental();
-    await rental.takePhoto();
+    const fixture = await createRentalFixture();
+    await fixture.takePhoto();
 
-    expect(getStepAction(await rental.getScope(), frontShot)).toBe('next');
+    expect(getStepAction(await fixture.getCaptureScope(), frontShot)).toBe('next');
   });
 
   test('a taken shot offers Finish when nothing remains', async () => {
-    const rental = await createCaptureRental();
-    await rental.takePhoto();
-    await rental.skipSlots(GUIDED_SLOT_KEYS.slice(1));
+    const fixture = await createRentalFixture();
+    await fixture.takePhoto();
+    await fixture.skipSlots(GUIDED_SLOT_KEYS.slice(1));
 
-    expect(getStepAction(await rental.getScope(), frontShot)).toBe('finish');
+    expect(getStepAction(await fixture.getCaptureScope(), frontShot)).toBe('finish');
   });
 });
 
@@ -176,13 +182,13 @@ describe('isLapShot', () => {
   test.each(['pickup', 'return'])(
     'at %s it accepts exactly the shots of the lap',
     async (stageKind) => {
-      const rental = await createCaptureRental();
-      await rental.takePhoto({ zone: 'bonnet' });
-      await rental.takePhoto({ slotKey: 'extra_keys' });
-      await rental.takePhoto({ slotKey: 'paperwork_agreement' });
-      await rental.finishPickup();
-      await rental.takePhoto({ stageKind: 'return', zone: 'roof' });
-      const scope = await rental.getScope(stageKind);
+      const fixture = await createRentalFixture();
+      await fixture.takePhoto({ zone: 'bonnet' });
+      await fixture.takePhoto({ slotKey: 'extra_keys' });
+      await fixture.takePhoto({ slotKey: 'paperwork_agreement' });
+      await fixture.finishStage();
+      await fixture.takePhoto({ stageKind: 'return', zone: 'roof' });
+      const scope = await fixture.getCaptureScope(stageKind);
       const checklistShots = getChecklist(scope).flatMap(({ shots }) => shots);
 
       const lapShots = [...checklistShots, createNewDamageShot('bonnet')].filter((shot) =>

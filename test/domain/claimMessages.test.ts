@@ -2,7 +2,7 @@ import { createClaimMessage, createPickupMessage } from '../../src/domain/claimM
 import { deletePhoto } from '../../src/services/photos/deletePhoto';
 import { setDamageMarkListed } from '../../src/services/photos/setDamageMarkListed';
 import { updatePhotoNote } from '../../src/services/photos/updatePhotoNote';
-import { createRentalFixture } from '../services/rentalFixture';
+import { createRentalFixture } from '../support/createRentalFixture';
 import { importPhoto, takePhoto } from '../support/factories';
 
 const FIELDS = { plate: 'KX26 TRN', agreementNumber: 'RA-1', company: 'Harbour Cars' };

@@ -1,5 +1,5 @@
 import { getDamageMarkDetails } from '../../src/domain/damageMarks';
-import { createRentalFixture } from '../services/rentalFixture';
+import { createRentalFixture } from '../support/createRentalFixture';
 
 test('a mark is labelled by the set that first recorded it', async () => {
   const fixture = await createRentalFixture();

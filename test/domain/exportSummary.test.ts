@@ -1,14 +1,17 @@
 import { DEFAULT_EXPORT_OPTIONS } from '../../src/domain/exportOptions';
 import { listBackupOmissions, getExportSummary } from '../../src/domain/exportSummary';
 import { deletePhoto } from '../../src/services/photos/deletePhoto';
-import { GPS_EXIF, setUpRental } from '../services/exports/exportSetup';
-import { createJpegFile, importPhoto, takePhoto } from '../support/factories';
+import { GPS_EXIF, createExportFixture } from '../support/createExportFixture';
+import { createJpegFile } from '../support/createJpegFile';
+import { importPhoto, takePhoto } from '../support/factories';
 
 const getSummaryTexts = (record) =>
   getExportSummary(record, DEFAULT_EXPORT_OPTIONS).map(({ text }) => text);
 
 test('the summary gives the photos, each stage and the location', async () => {
-  const { services, rentalId, getRecord } = await setUpRental({ isTimestampRequested: true });
+  const { services, rentalId, getRecord } = await createExportFixture({
+    isTimestampRequested: true,
+  });
   await importPhoto(services, { rentalId, stageKind: 'return', zone: 'roof' });
 
   expect(getSummaryTexts(await getRecord())).toEqual([
@@ -22,20 +25,20 @@ test('the summary gives the photos, each stage and the location', async () => {
 
 test('the summary says when a timestamp is pending', async () => {
   const conditions = { isOnline: false };
-  const { getRecord } = await setUpRental({ isTimestampRequested: true, conditions });
+  const { getRecord } = await createExportFixture({ isTimestampRequested: true, conditions });
 
   expect(getSummaryTexts(await getRecord())).toContain('Pickup finished, timestamp still pending');
 });
 
 test('a deleted photo is not an omission of the backup', async () => {
-  const { context, rentalId, photos, getRecord } = await setUpRental();
+  const { context, rentalId, photos, getRecord } = await createExportFixture();
   await deletePhoto(context, { rentalId, photoId: photos[0].id });
 
   expect(listBackupOmissions(await getRecord(), DEFAULT_EXPORT_OPTIONS)).toEqual([]);
 });
 
 test('paperwork that is left out is an omission of the backup', async () => {
-  const { services, rentalId, getRecord } = await setUpRental();
+  const { services, rentalId, getRecord } = await createExportFixture();
   await takePhoto(services, { rentalId, slotKey: 'paperwork_agreement' });
 
   expect(listBackupOmissions(await getRecord(), DEFAULT_EXPORT_OPTIONS)).toEqual([
@@ -44,7 +47,7 @@ test('paperwork that is left out is an omission of the backup', async () => {
 });
 
 test('location off leaves out the locations and the imports that hold one', async () => {
-  const { services, rentalId, getRecord } = await setUpRental();
+  const { services, rentalId, getRecord } = await createExportFixture();
   await importPhoto(services, { rentalId, path: await createJpegFile({ exif: GPS_EXIF }) });
   const options = { ...DEFAULT_EXPORT_OPTIONS, isLocationIncluded: false };
 

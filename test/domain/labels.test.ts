@@ -5,7 +5,7 @@ import {
   describePhotoSet,
   describePhotoSubject,
 } from '../../src/domain/labels';
-import { createRentalFixture } from '../services/rentalFixture';
+import { createRentalFixture } from '../support/createRentalFixture';
 
 test.each([
   ['return', 0, 'Return'],

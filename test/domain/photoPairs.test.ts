@@ -1,5 +1,5 @@
 import { getSlotPairs } from '../../src/domain/photoPairs';
-import { createRentalFixture } from '../services/rentalFixture';
+import { createRentalFixture } from '../support/createRentalFixture';
 
 async function findPair(fixture, slotKey) {
   return getSlotPairs(await fixture.getRecord()).find((pair) => pair.slotKey === slotKey);

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { getDevicePaths } from '../../dev/shared/deviceLayout';
 import { shareExport } from '../../src/services/exports/shareExport';
 import { getPhotoUri } from '../../src/services/photos/getPhotoUri';
-import { createRentalFixture } from '../services/rentalFixture';
+import { createRentalFixture } from '../support/createRentalFixture';
 import { exportPackage } from '../support/exportPackage';
 import { copyDevice, withServices } from './device';
 import { computeExpectedManifestHash } from './storageInvariants';

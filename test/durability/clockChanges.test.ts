@@ -3,7 +3,7 @@ import { checkPackage } from '../../src/services/packages/checkPackage';
 import { restorePackage } from '../../src/services/packages/restorePackage';
 import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
 import { updateRental } from '../../src/services/rentals/updateRental';
-import { createRentalFixture } from '../services/rentalFixture';
+import { createRentalFixture } from '../support/createRentalFixture';
 import { createTestServices } from '../support/createTestServices';
 import { exportPackage } from '../support/exportPackage';
 

@@ -1,12 +1,9 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { createHash } from 'node:crypto';
+
+import { computeSha256 } from '../support/computeSha256';
 
 /** A SEQUENCE tag, the marker 0x82 and a two-byte length. */
 const DER_HEADER_LENGTH = 4;
-
-export function computeSha256(content: Uint8Array | string): string {
-  return createHash('sha256').update(content).digest('hex');
-}
 
 export function isJpegComplete(bytes: Buffer): boolean {
   return bytes.subarray(-2).toString('hex') === 'ffd9';

@@ -1,8 +1,8 @@
 import { truncateSync } from 'node:fs';
 
 import { toFailure } from '../../src/domain/errors/AppError';
-import { createRentalFixture } from '../services/rentalFixture';
-import { createJpegFile } from '../support/factories';
+import { createJpegFile } from '../support/createJpegFile';
+import { createRentalFixture } from '../support/createRentalFixture';
 
 /** A JPEG may have bytes after its end marker. */
 async function createPaddedJpeg(byteLength: number) {

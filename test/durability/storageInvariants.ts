@@ -7,14 +7,9 @@ import type { RentalRecord } from '../../src/domain/types';
 import type { ServiceContext } from '../../src/services/context';
 import { getExportPaths } from '../../src/services/exports/exportFiles';
 import { DERIVED_IMAGE_SIZES, getRelativeDerivedPath } from '../../src/services/paths';
-import {
-  computeSha256,
-  hasValidChecksums,
-  isDerComplete,
-  isJpegComplete,
-  isPdfComplete,
-} from './fileChecks';
-import { listFiles } from '../services/rentalFixture';
+import { computeSha256 } from '../support/computeSha256';
+import { listFiles } from '../support/listFiles';
+import { hasValidChecksums, isDerComplete, isJpegComplete, isPdfComplete } from './fileChecks';
 
 /** The spec's definition, independent of the app's code. */
 export function computeExpectedManifestHash(photos): string {

@@ -3,8 +3,9 @@ import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { getDevicePaths } from '../../dev/shared/deviceLayout';
 import { openServices } from '../../src/services/openServices';
 import { getTemporaryRoot } from '../../src/services/paths';
-import { createRentalFixture, listFiles } from '../services/rentalFixture';
-import { computeSha256 } from './fileChecks';
+import { computeSha256 } from '../support/computeSha256';
+import { createRentalFixture } from '../support/createRentalFixture';
+import { listFiles } from '../support/listFiles';
 
 /** Where the SQLite header stores `user_version`. */
 const USER_VERSION_OFFSET = 60;
@@ -30,7 +31,7 @@ test.each([
   const { services, context, files, completeStage } = await createRentalFixture();
   await completeStage();
   await services.close();
-  await files.makeDirectory(getTemporaryRoot(context));
+  await files.createDirectory(getTemporaryRoot(context));
   writeFileSync(`${getTemporaryRoot(context)}/staged.zip`, 'x');
   damageDatabase(getDevicePaths(services.directory).databasePath);
   const expectedHashes = hashFiles(services.directory);

@@ -104,7 +104,7 @@ describe('flushing', () => {
   });
 
   test('each new directory in evidence is flushed into its parent', async () => {
-    await fileStorage.makeDirectory(`${EVIDENCE}/a/b`);
+    await fileStorage.createDirectory(`${EVIDENCE}/a/b`);
 
     expect(operations).toEqual([
       `mkdir ${EVIDENCE}/a`,

@@ -6,7 +6,7 @@ import {
   omitEntry,
   toBytes,
   writeZip,
-} from '../services/packages/packageFixtures';
+} from '../support/packageFixtures';
 
 let sample;
 

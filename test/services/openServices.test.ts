@@ -11,8 +11,8 @@ import {
 import { deletePhoto } from '../../src/services/photos/deletePhoto';
 import { savePhoto } from '../../src/services/photos/savePhoto';
 import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
-import { createTemporaryDirectory } from '../support/createTestPlatform';
-import { createRentalFixture } from './rentalFixture';
+import { createRentalFixture } from '../support/createRentalFixture';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 
 /** Interrupts a save just after `files[methodName]` has taken effect. */
 async function interruptSave(fixture, methodName = 'copyFile') {
@@ -129,7 +129,7 @@ describe('removal at launch', () => {
 
   test('empties the temporary directory', async () => {
     const fixture = await createRentalFixture();
-    await fixture.files.makeDirectory(getTemporaryRoot(fixture.context));
+    await fixture.files.createDirectory(getTemporaryRoot(fixture.context));
     writeFileSync(`${getTemporaryRoot(fixture.context)}/staged.zip`, 'x');
 
     await fixture.services.relaunch();

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
 
-import { createTemporaryDirectory } from './createTestPlatform';
+import { createTemporaryDirectory } from './createTemporaryDirectory';
 
 const SQUARE_SIZE = 16;
 const RED_LEVEL_COUNT = 40;

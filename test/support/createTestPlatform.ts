@@ -1,7 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { createNodePlatform } from '../../dev/node/createNodePlatform';
 import { type Conditions, DEFAULT_CONDITIONS } from '../../dev/shared/conditions';
 import { createNetworkStandIn } from '../../dev/shared/deviceStandIns';
@@ -18,20 +14,13 @@ import { createFakeBilling } from '../fakes/fakeBilling';
 import { createFakeFilePicker } from '../fakes/fakeFilePicker';
 import { createFakeMapImageProvider } from '../fakes/fakeMapImageProvider';
 import { createFakeShareSheet } from '../fakes/fakeShareSheet';
-import { registerCleanup } from './cleanup';
+import { createTemporaryDirectory } from './createTemporaryDirectory';
 
 const TEST_START_TIME = '2026-10-12T08:00:00.000Z';
 const TEST_UTC_OFFSET_MINUTES = 60;
 
 export interface TestPlatformOptions extends Partial<ServicePlatform> {
   conditions?: Partial<Conditions>;
-}
-
-/** Creates a directory that is removed after the test. */
-export async function createTemporaryDirectory(): Promise<string> {
-  const directory = await mkdtemp(join(tmpdir(), 'scuffproof-test-'));
-  registerCleanup(() => rm(directory, { recursive: true, force: true }));
-  return directory;
 }
 
 /** A simulated device on real files and real SQLite, with the fakes that control it. */

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
 
-import { createTemporaryDirectory } from './createTestPlatform';
+import { createTemporaryDirectory } from './createTemporaryDirectory';
 
 type Degradation = (image: sharp.Sharp) => sharp.Sharp;
 

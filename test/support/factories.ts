@@ -14,8 +14,6 @@ import { waitForTimestamps } from '../../src/services/timestamps/waitForTimestam
 import { createJpegFile } from './createJpegFile';
 import type { TestServices } from './createTestServices';
 
-export { createJpegFile };
-
 /** Each factory advances the clock by this much first, so that its results have distinct times. */
 const STEP_DURATION_MS = 10_000;
 

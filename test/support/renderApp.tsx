@@ -42,7 +42,12 @@ export async function renderApp(services?: TestServices, options: RenderAppOptio
 
   const { conditions, clock, filePicker, shareSheet, billing, mapImageProvider } = testServices;
   return {
-    ...{ conditions, clock, filePicker, shareSheet, billing, mapImageProvider },
+    conditions,
+    clock,
+    filePicker,
+    shareSheet,
+    billing,
+    mapImageProvider,
     platform,
     camera: device.camera,
     user: userEvent.setup(),

@@ -30,7 +30,7 @@ function hasExpectedHash({ context }: ExportJob, photo: Photo, path: string): Pr
 /** Hashes the staged copy, not the source, so the bytes that ship are the bytes that were checked. */
 async function stageOriginal(job: ExportJob, photo: Photo, sourcePath: string, copyPath: string) {
   const { files } = job.context.platform;
-  await files.makeDirectory(getParentDirectory(copyPath));
+  await files.createDirectory(getParentDirectory(copyPath));
   await files.copyFile(sourcePath, copyPath);
   const sha256 = await files.computeSha256(copyPath);
   if (sha256 !== photo.sha256) {

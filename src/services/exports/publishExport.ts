@@ -55,7 +55,7 @@ export async function publishExport(job: ExportJob, builtFiles: BuiltFiles): Pro
   await writeFilesThenCommit(context, {
     path: toStoredPath(context, directory),
     async writeFiles() {
-      await files.makeDirectory(directory);
+      await files.createDirectory(directory);
       await files.moveFile(builtFiles.pdfPath, pdfPath);
       if (builtFiles.zipPath !== null) {
         await files.moveFile(builtFiles.zipPath, zipPath);

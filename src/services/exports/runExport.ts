@@ -32,7 +32,7 @@ function getSteps(plan: ExportPlan): ExportStep[] {
 async function runJob(job: ExportJob, controller: AbortController): Promise<ExportResult> {
   const pdfPath = `${job.stagingDirectory}/${REPORT_PATH}`;
   const zipPath = job.kind === 'fullPackage' ? `${job.temporaryDirectory}/package.zip` : null;
-  await job.context.platform.files.makeDirectory(job.stagingDirectory);
+  await job.context.platform.files.createDirectory(job.stagingDirectory);
 
   // Copying and hashing run in native code, so they overlap with the PDF, which is JavaScript.
   const mapRequest = hasMap(job) ? fetchMapJpeg(job) : Promise.resolve(null);

@@ -63,7 +63,7 @@ export async function writePackage(job: ExportJob, zipPath: string): Promise<voi
   const manifest = createManifest({ ...job, exportedAt: job.startTime.at });
   const textFiles = getTextFiles(manifest);
 
-  await files.makeDirectory(`${job.stagingDirectory}/${layout.TIMESTAMPS_DIRECTORY}`);
+  await files.createDirectory(`${job.stagingDirectory}/${layout.TIMESTAMPS_DIRECTORY}`);
   for (const [path, text] of Object.entries(textFiles)) {
     await stageText(job, path, text);
   }

@@ -40,7 +40,7 @@ export async function extractPackage(
   { files, archiver }: PackageIo,
   { zipPath, listing, outputDirectory, entries }: Extraction,
 ): Promise<ExtractedPackage> {
-  await files.makeDirectory(outputDirectory);
+  await files.createDirectory(outputDirectory);
   try {
     const entryPaths = entries?.map(({ path }) => path);
     await archiver.extractZip(zipPath, outputDirectory, entryPaths);

@@ -17,7 +17,7 @@ export async function pickPackage(context: ServiceContext): Promise<PackageFile 
   // Launch recovery empties this directory, so the copy does not outlive a killed process.
   const zipPath = `${getTemporaryRoot(context)}/${createId()}.zip`;
   try {
-    await files.makeDirectory(getTemporaryRoot(context));
+    await files.createDirectory(getTemporaryRoot(context));
     await files.moveFile(pickedPath, zipPath);
   } catch (error) {
     // A failure to remove the copy must not replace the cause.

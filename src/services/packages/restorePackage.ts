@@ -76,7 +76,7 @@ async function moveFiles(
       throw new Error(`The verified package has no file ${packagePath}`);
     }
     const destinationPath = resolveEvidencePath(context, evidencePath);
-    await files.makeDirectory(getParentDirectory(destinationPath));
+    await files.createDirectory(getParentDirectory(destinationPath));
     await files.moveFile(sourcePath, destinationPath);
   }
 }

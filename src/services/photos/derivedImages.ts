@@ -78,7 +78,7 @@ async function buildDerivedImage(
       if (resizedPath === null || !isPhotoStored) {
         return null;
       }
-      await files.makeDirectory(getParentDirectory(derivedPath));
+      await files.createDirectory(getParentDirectory(derivedPath));
       await files.moveFile(resizedPath, derivedPath);
       return derivedPath;
     });

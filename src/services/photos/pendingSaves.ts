@@ -43,7 +43,7 @@ async function storeOriginal(context: ServiceContext, save: PendingSave): Promis
     throw new AppError('photoFileMissing', `No file exists at ${sourcePath}`);
   }
   const partialPath = resolveEvidencePath(context, relativePaths.partialPath);
-  await files.makeDirectory(getParentDirectory(finalPath));
+  await files.createDirectory(getParentDirectory(finalPath));
   await files.remove(partialPath);
   await files.copyFile(sourcePath, partialPath);
   const copiedByteLength = (await files.getFileInfo(partialPath))?.byteLength;

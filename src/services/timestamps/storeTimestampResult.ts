@@ -34,7 +34,7 @@ export function storeToken(
     await writeFilesThenCommit(context, {
       path: toEvidencePath(tokenPath),
       writeFiles: async () => {
-        await files.makeDirectory(getParentDirectory(absolutePath));
+        await files.createDirectory(getParentDirectory(absolutePath));
         await files.writeBytes(absolutePath, response);
       },
       commit: async (tx) => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { waitForShare } from '../../screens/Export/exportDriver';
+import { waitForShare } from '../../support/exportDriver';
 import { createTestServices } from '../../support/createTestServices';
 import { createRental, takePhoto } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';

@@ -1,7 +1,5 @@
-import {
-  AUTHORITY_CERTIFICATE_PEM,
-  createFakeTimestampClient,
-} from '../../../dev/timestamps/fakeTimestampClient';
+import { AUTHORITY_CERTIFICATE_PEM } from '../../../dev/timestamps/developmentCredentials';
+import { createFakeTimestampClient } from '../../../dev/timestamps/fakeTimestampClient';
 import { readGenTime, runOpenssl } from '../../evidence/timestamp/opensslAuthority';
 
 const MANIFEST_HASH = 'ab'.repeat(32);

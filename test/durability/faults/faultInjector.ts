@@ -12,7 +12,7 @@ export interface Step {
 }
 
 const WRITE_STEP_PATTERN =
-  /^(INSERT|UPDATE|DELETE|COMMIT)|\.(makeDirectory|(copy|move)File|(write|append)Bytes|\w+Zip|resizeToJpeg)$/;
+  /^(INSERT|UPDATE|DELETE|COMMIT)|\.(createDirectory|(copy|move)File|(write|append)Bytes|\w+Zip|resizeToJpeg)$/;
 
 const isWriteStep = (name: string) => WRITE_STEP_PATTERN.test(name);
 

@@ -1,6 +1,6 @@
 import { existsSync, rmSync, statSync, truncateSync } from 'node:fs';
 
-import { listFiles } from '../../services/rentalFixture';
+import { listFiles } from '../../support/listFiles';
 
 function truncateToHalf(path: string) {
   truncateSync(path, Math.floor(statSync(path).size / 2));

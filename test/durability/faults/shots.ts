@@ -1,7 +1,7 @@
 import { copyFileSync } from 'node:fs';
 
 import { savePhoto } from '../../../src/services/photos/savePhoto';
-import { createJpegFile } from '../../support/factories';
+import { createJpegFile } from '../../support/createJpegFile';
 
 function getCameraPath({ platform }): string {
   return `${platform.files.cacheDirectory}/camera.jpg`;

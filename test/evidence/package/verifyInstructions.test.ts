@@ -1,17 +1,17 @@
 import { spawnSync } from 'node:child_process';
 import { appendFile, copyFile, writeFile } from 'node:fs/promises';
 
-import { AUTHORITY_CERTIFICATE_PEM } from '../../../dev/timestamps/fakeTimestampClient';
-import { setUpRental } from '../../services/exports/exportSetup';
-import { createTemporaryDirectory } from '../../support/createTestPlatform';
+import { AUTHORITY_CERTIFICATE_PEM } from '../../../dev/timestamps/developmentCredentials';
+import { createExportFixture } from '../../support/createExportFixture';
+import { createJpegFile } from '../../support/createJpegFile';
+import { createTemporaryDirectory } from '../../support/createTemporaryDirectory';
 import { exportPackage } from '../../support/exportPackage';
-import { createJpegFile } from '../../support/factories';
 
 const ORIGINAL_PATH = 'originals/pickup/01-exterior_front.jpg';
 
 /** Extracts a timestamped package. `runCommands` runs each "$" line of its VERIFY.txt there. */
 async function extractPackage() {
-  const { context, rentalId } = await setUpRental({ isTimestampRequested: true });
+  const { context, rentalId } = await createExportFixture({ isTimestampRequested: true });
   const { zipPath, readText } = await exportPackage(context, rentalId);
   const directory = await createTemporaryDirectory();
   const rootsPath = `${await createTemporaryDirectory()}/roots.pem`;

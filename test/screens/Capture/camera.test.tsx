@@ -2,20 +2,20 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { createJpegFile } from '../../support/factories';
+import { createJpegFile } from '../../support/createJpegFile';
+import { createRentalFixture } from '../../support/createRentalFixture';
 import {
-  createCaptureRental,
   findHeading,
   openCapture,
   setAppState,
-  waitForCameraProps,
+  expectCameraProps,
   waitForShutter,
-} from './captureDriver';
+} from '../../support/captureDriver';
 
 async function openCaptureWith(conditions, options?) {
-  const rental = await createCaptureRental();
-  rental.services.conditions.update(conditions);
-  return openCapture(rental, options);
+  const fixture = await createRentalFixture();
+  fixture.services.conditions.update(conditions);
+  return openCapture(fixture, options);
 }
 
 describe('controls', () => {
@@ -25,7 +25,7 @@ describe('controls', () => {
     await app.pressButton('Turn torch on');
     await app.pressButton('Take photo');
 
-    await waitForCameraProps(app, { isTorchOn: true, subject: { slotKey: 'exterior_front_left' } });
+    await expectCameraProps(app, { isTorchOn: true, subject: { slotKey: 'exterior_front_left' } });
   });
 
   test('a tap focuses on that point', async () => {
@@ -51,17 +51,17 @@ describe('controls', () => {
       ]),
     );
 
-    await waitForCameraProps(app, { zoom: 6 });
+    await expectCameraProps(app, { zoom: 6 });
   });
 
   test('the next shot starts without zoom', async () => {
     const app = await openCaptureWith({});
     await app.pressButton('Zoom 1×');
-    await waitForCameraProps(app, { zoom: 2 });
+    await expectCameraProps(app, { zoom: 2 });
 
     await app.pressButton('Take photo');
 
-    await waitForCameraProps(app, { zoom: 1 });
+    await expectCameraProps(app, { zoom: 1 });
   });
 
   test('rotating and folding keep the shot and the running camera', async () => {
@@ -88,10 +88,10 @@ describe('controls', () => {
   });
 
   test('a pickup photo taken the other way up asks to turn the phone', async () => {
-    const rental = await createCaptureRental();
-    await rental.takePhoto({ path: await createJpegFile({ orientation: 6 }) });
-    await rental.finishPickup();
-    const app = await openCapture(rental);
+    const fixture = await createRentalFixture();
+    await fixture.takePhoto({ path: await createJpegFile({ orientation: 6 }) });
+    await fixture.finishStage();
+    const app = await openCapture(fixture);
     expect(screen.queryByText(/Turn the phone/)).toBeNull();
 
     await app.setDisplay('landscape');
@@ -106,21 +106,21 @@ describe('lifecycle', () => {
     await waitForShutter();
 
     await setAppState('background');
-    await waitForCameraProps(app, { isActive: false });
+    await expectCameraProps(app, { isActive: false });
     await setAppState('active');
 
-    await waitForCameraProps(app, { isActive: true });
+    await expectCameraProps(app, { isActive: true });
   });
 
   test('the camera stops while the viewer covers it', async () => {
-    const rental = await createCaptureRental();
-    await rental.takePhoto();
-    const app = await openCapture(rental);
+    const fixture = await createRentalFixture();
+    await fixture.takePhoto();
+    const app = await openCapture(fixture);
     await app.pressButton('Retake Front');
 
     await app.pressButton('View Front');
 
-    await waitForCameraProps(app, { isActive: false });
+    await expectCameraProps(app, { isActive: false });
   });
 
   test('a failed camera is restarted when the app returns to the front', async () => {

@@ -1,20 +1,23 @@
 import { getCaptureStart } from '../../../src/screens/Capture/captureStart';
-import { createCaptureRental } from '../../domain/createCaptureRental';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 test('a damage mark target adds to that mark', async () => {
-  const rental = await createCaptureRental();
-  const { damageMarkId } = await rental.takePhoto({ zone: 'roof' });
+  const fixture = await createRentalFixture();
+  const { damageMarkId } = await fixture.takePhoto({ zone: 'roof' });
 
-  const { shot } = getCaptureStart(await rental.getScope(), { kind: 'damageMark', damageMarkId });
+  const { shot } = getCaptureStart(await fixture.getCaptureScope(), {
+    kind: 'damageMark',
+    damageMarkId,
+  });
 
   expect(shot).toEqual({ slotKey: 'damage', zone: 'roof', damageMarkId });
 });
 
 test('a paperwork target starts at the first document without a photo', async () => {
-  const rental = await createCaptureRental();
-  await rental.takePhoto({ slotKey: 'paperwork_agreement' });
+  const fixture = await createRentalFixture();
+  await fixture.takePhoto({ slotKey: 'paperwork_agreement' });
 
-  const { shot } = getCaptureStart(await rental.getScope(), { kind: 'paperwork' });
+  const { shot } = getCaptureStart(await fixture.getCaptureScope(), { kind: 'paperwork' });
 
   expect(shot.slotKey).toBe('paperwork_check_out_sheet');
 });

@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createCaptureRental, findHeading, openCapture, openRental } from './captureDriver';
+import { createRentalFixture } from '../../support/createRentalFixture';
+import { findHeading, openCapture } from '../../support/captureDriver';
+import { openRentalDetail } from '../../support/openRental';
 
 async function photographBonnetDamage(app) {
   await app.pressButton('Add damage shot');
@@ -10,14 +12,14 @@ async function photographBonnetDamage(app) {
 }
 
 async function createRentalWithPickupDamage() {
-  const rental = await createCaptureRental();
-  await rental.takePhoto({ zone: 'bonnet' });
-  await rental.finishPickup();
-  return rental;
+  const fixture = await createRentalFixture();
+  await fixture.takePhoto({ zone: 'bonnet' });
+  await fixture.finishStage();
+  return fixture;
 }
 
 test('several photos of one damage shot share one mark', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
   await photographBonnetDamage(app);
 
   await app.pressButton('Take photo');
@@ -27,9 +29,9 @@ test('several photos of one damage shot share one mark', async () => {
 });
 
 test('Done returns to the shot that the damage interrupted', async () => {
-  const rental = await createCaptureRental();
-  await rental.takePhoto();
-  const app = await openCapture(rental);
+  const fixture = await createRentalFixture();
+  await fixture.takePhoto();
+  const app = await openCapture(fixture);
   await photographBonnetDamage(app);
 
   await app.pressButton('Done');
@@ -38,7 +40,7 @@ test('Done returns to the shot that the damage interrupted', async () => {
 });
 
 test('a damage note is saved with the photo', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
   await photographBonnetDamage(app);
   await app.pressButton('Add note');
 
@@ -50,7 +52,7 @@ test('a damage note is saved with the photo', async () => {
 });
 
 test('pickup damage can be flagged as listed on the check-out sheet', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
   await photographBonnetDamage(app);
   await app.pressButton('Add note');
 
@@ -61,10 +63,10 @@ test('pickup damage can be flagged as listed on the check-out sheet', async () =
 });
 
 test('damage marked at return has no check-out sheet switch', async () => {
-  const rental = await createCaptureRental();
-  await rental.takePhoto();
-  await rental.finishPickup();
-  const app = await openCapture(rental);
+  const fixture = await createRentalFixture();
+  await fixture.takePhoto();
+  await fixture.finishStage();
+  const app = await openCapture(fixture);
   await photographBonnetDamage(app);
 
   await app.pressButton('Add note');
@@ -98,7 +100,7 @@ test('a pickup mark photographed again keeps its number, and the lap goes on', a
 });
 
 test('damage started on the rental’s diagram returns there when done', async () => {
-  const app = await openRental(await createCaptureRental());
+  const app = await openRentalDetail(await createRentalFixture());
   await app.pressButton('Bonnet');
   await app.pressButton('Add damage shot');
   await app.pressButton('Take photo');

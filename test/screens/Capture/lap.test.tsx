@@ -2,17 +2,17 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { GUIDED_SLOT_KEYS } from '../../../src/domain/slots';
+import { createRentalFixture } from '../../support/createRentalFixture';
 import {
-  createCaptureRental,
   createRentalAtLastShot,
   findHeading,
   openCapture,
-  openRental,
   waitForShutter,
-} from './captureDriver';
+} from '../../support/captureDriver';
+import { openRentalDetail } from '../../support/openRental';
 
 test('one tap saves the shot and moves to the next', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
 
   await app.pressButton('Take photo');
 
@@ -21,7 +21,7 @@ test('one tap saves the shot and moves to the next', async () => {
 });
 
 test('the shutter gives haptic feedback', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
 
   await app.pressButton('Take photo');
 
@@ -29,7 +29,7 @@ test('the shutter gives haptic feedback', async () => {
 });
 
 test('the next shot and its position are announced', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
 
   await app.pressButton('Skip');
 
@@ -41,7 +41,7 @@ test('the next shot and its position are announced', async () => {
 });
 
 test('two taps in one frame take one photo', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
   const shutter = await waitForShutter();
 
   await act(async () => {
@@ -55,7 +55,7 @@ test('two taps in one frame take one photo', async () => {
 });
 
 test('the second tap of a double tap is ignored even after a fast save', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
   const shutter = await waitForShutter();
   jest.spyOn(app.clock, 'sleep').mockReturnValue(new Promise(() => {}));
   await app.user.press(shutter);
@@ -67,7 +67,7 @@ test('the second tap of a double tap is ignored even after a fast save', async (
 });
 
 test('capture resumes after the last shot taken or skipped, also after a relaunch', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
   await app.pressButton('Take photo');
   await findHeading('Front left corner');
   await app.pressButton('Skip');
@@ -81,10 +81,10 @@ test('capture resumes after the last shot taken or skipped, also after a relaunc
 });
 
 test('the checklist shows taken, skipped and remaining shots', async () => {
-  const rental = await createCaptureRental();
-  await rental.takePhoto({ slotKey: 'odometer' });
-  await rental.skipSlots(['glass_rear']);
-  const app = await openCapture(rental, { display: 'smallPhone' });
+  const fixture = await createRentalFixture();
+  await fixture.takePhoto({ slotKey: 'odometer' });
+  await fixture.skipSlots(['glass_rear']);
+  const app = await openCapture(fixture, { display: 'smallPhone' });
 
   await app.pressButton('Checklist');
 
@@ -95,7 +95,7 @@ test('the checklist shows taken, skipped and remaining shots', async () => {
 });
 
 test('a checklist row jumps to its shot', async () => {
-  const app = await openCapture(await createCaptureRental(), { display: 'smallPhone' });
+  const app = await openCapture(await createRentalFixture(), { display: 'smallPhone' });
   await app.pressButton('Checklist');
 
   await app.pressButton('Dashboard · Remaining');
@@ -104,9 +104,9 @@ test('a checklist row jumps to its shot', async () => {
 });
 
 test('Undo brings back the photo that a retake replaced', async () => {
-  const rental = await createCaptureRental();
-  const firstPhoto = await rental.takePhoto();
-  const app = await openCapture(rental);
+  const fixture = await createRentalFixture();
+  const firstPhoto = await fixture.takePhoto();
+  const app = await openCapture(fixture);
   await app.pressButton('Retake Front');
   await app.pressButton('Take photo');
 
@@ -126,9 +126,9 @@ test('skipping the last shot opens the Finish sheet', async () => {
 
 describe('from the Finish sheet', () => {
   async function openFinishSheet() {
-    const rental = await createRentalAtLastShot();
-    await rental.takePhoto({ slotKey: GUIDED_SLOT_KEYS.at(-1) });
-    const app = await openRental(rental);
+    const fixture = await createRentalAtLastShot();
+    await fixture.takePhoto({ slotKey: GUIDED_SLOT_KEYS.at(-1) });
+    const app = await openRentalDetail(fixture);
     await app.pressButton('Finish pickup');
     return app;
   }
@@ -168,10 +168,10 @@ describe('from the Finish sheet', () => {
 });
 
 test('an addendum takes the chosen shot and asks for no other', async () => {
-  const rental = await createCaptureRental();
-  await rental.takePhoto();
-  await rental.finishPickup();
-  const app = await openRental(rental, { display: 'smallPhone' });
+  const fixture = await createRentalFixture();
+  await fixture.takePhoto();
+  await fixture.finishStage();
+  const app = await openRentalDetail(fixture, { display: 'smallPhone' });
   await app.pressButton(/^Add more photos/);
   await app.pressButton('Boot · Optional');
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { updateSettings } from '../../../src/services/settings/updateSettings';
-import { createCaptureRental, findHeading, openCapture } from './captureDriver';
+import { createRentalFixture } from '../../support/createRentalFixture';
+import { findHeading, openCapture } from '../../support/captureDriver';
 
 async function takeAndReadPhoto(app) {
   await app.pressButton('Take photo');
@@ -10,16 +11,16 @@ async function takeAndReadPhoto(app) {
 }
 
 test('a photo records the position and its accuracy', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
   await screen.findByText('Within 8 m');
 
   expect(await takeAndReadPhoto(app)).toMatchObject({ lat: 38.76891, lon: -9.12943, accuracyM: 8 });
 });
 
 test('the shutter does not wait for a position', async () => {
-  const rental = await createCaptureRental();
-  rental.services.conditions.update({ hasLocationFix: false });
-  const app = await openCapture(rental);
+  const fixture = await createRentalFixture();
+  fixture.services.conditions.update({ hasLocationFix: false });
+  const app = await openCapture(fixture);
   await screen.findByText('Finding location');
 
   expect(await takeAndReadPhoto(app)).toMatchObject({ lat: null, lon: null });
@@ -30,7 +31,7 @@ test('a stale position is neither shown nor stored', async () => {
     listener({ lat: 51.5, lon: -0.1, accuracyM: 5, measuredAtMs: 0 });
     return () => {};
   };
-  const app = await openCapture(await createCaptureRental(), {
+  const app = await openCapture(await createRentalFixture(), {
     overrides: { location: { watch } },
   });
 
@@ -39,19 +40,19 @@ test('a stale position is neither shown nor stored', async () => {
 });
 
 test('with location denied, a photo saves without coordinates', async () => {
-  const rental = await createCaptureRental();
-  rental.services.conditions.update({ locationPermission: 'blocked' });
-  const app = await openCapture(rental);
+  const fixture = await createRentalFixture();
+  fixture.services.conditions.update({ locationPermission: 'blocked' });
+  const app = await openCapture(fixture);
   await screen.findByText('Location off');
 
   expect(await takeAndReadPhoto(app)).toMatchObject({ lat: null, lon: null });
 });
 
 test('with location switched off, its permission is never asked for', async () => {
-  const rental = await createCaptureRental();
-  rental.services.conditions.update({ locationPermission: 'requestable' });
-  await updateSettings(rental.services.context, { isLocationEnabled: false });
-  const app = await openCapture(rental);
+  const fixture = await createRentalFixture();
+  fixture.services.conditions.update({ locationPermission: 'requestable' });
+  await updateSettings(fixture.services.context, { isLocationEnabled: false });
+  const app = await openCapture(fixture);
 
   await takeAndReadPhoto(app);
 

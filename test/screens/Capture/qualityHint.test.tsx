@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { createJpegFile } from '../../support/createJpegFile';
+import { createRentalFixture } from '../../support/createRentalFixture';
 import { darken, defocus, degradePhoto } from '../../support/degradePhoto';
-import { createJpegFile } from '../../support/factories';
 import {
-  createCaptureRental,
   createRentalAtLastShot,
   findHeading,
   openCapture,
-  waitForCameraProps,
+  expectCameraProps,
   waitForShutter,
-} from './captureDriver';
+} from '../../support/captureDriver';
 
 async function takeDegradedPhoto(app, degradation) {
   app.camera.queueFile(await degradePhoto(await createJpegFile(), degradation));
@@ -17,17 +17,17 @@ async function takeDegradedPhoto(app, degradation) {
 }
 
 test('a dark photo offers the torch', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
   await takeDegradedPhoto(app, darken(0.1));
   await screen.findByText('Front: the photo looks dark.');
 
   await app.pressButton('Use torch');
 
-  await waitForCameraProps(app, { isTorchOn: true });
+  await expectCameraProps(app, { isTorchOn: true });
 });
 
 test('a blurred photo offers a retake of its own shot', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
   await takeDegradedPhoto(app, defocus(4));
   await findHeading('Front left corner');
 
@@ -37,11 +37,11 @@ test('a blurred photo offers a retake of its own shot', async () => {
 });
 
 test('the next shot does not wait for the check', async () => {
-  const rental = await createCaptureRental();
+  const fixture = await createRentalFixture();
   let releaseResize;
   const blockedResize = new Promise((resolve) => (releaseResize = resolve));
   const imageResizer = { resizeToJpeg: () => blockedResize };
-  const app = await openCapture(rental, { overrides: { imageResizer } });
+  const app = await openCapture(fixture, { overrides: { imageResizer } });
 
   await app.pressButton('Take photo');
 
@@ -51,7 +51,7 @@ test('the next shot does not wait for the check', async () => {
 });
 
 test('the checklist still points the photo out after the hint is dismissed', async () => {
-  const app = await openCapture(await createCaptureRental());
+  const app = await openCapture(await createRentalFixture());
   await takeDegradedPhoto(app, darken(0.1));
   await app.pressButton('Dismiss');
 

@@ -2,14 +2,14 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createRentalFixture } from '../../services/rentalFixture';
+import { createJpegFile } from '../../support/createJpegFile';
+import { createRentalFixture } from '../../support/createRentalFixture';
 import { computeSha256 } from '../../support/computeSha256';
-import { createJpegFile } from '../../support/factories';
-import { createCaptureRental, findHeading, openCapture, waitForShutter } from './captureDriver';
+import { findHeading, openCapture, waitForShutter } from '../../support/captureDriver';
 
 describe('a failed write', () => {
   async function failFirstSave(fault = { storage: 'full' }) {
-    const app = await openCapture(await createCaptureRental());
+    const app = await openCapture(await createRentalFixture());
     await waitForShutter();
     app.conditions.update(fault);
     await app.pressButton('Take photo');
@@ -52,18 +52,18 @@ describe('a failed write', () => {
 });
 
 test('low storage is warned of before the first photo', async () => {
-  const rental = await createCaptureRental();
-  rental.services.conditions.update({ storage: 'low' });
+  const fixture = await createRentalFixture();
+  fixture.services.conditions.update({ storage: 'low' });
 
-  await openCapture(rental);
+  await openCapture(fixture);
 
   expect(await screen.findByText(/Storage is low: 120 MB free/)).toBeOnTheScreen();
 });
 
 test('the photo limit is explained, without a retry', async () => {
-  const rental = await createRentalFixture();
-  await rental.fillToPhotoCount(500);
-  const app = await openCapture(rental);
+  const fixture = await createRentalFixture();
+  await fixture.fillToPhotoCount(500);
+  const app = await openCapture(fixture);
 
   await app.pressButton('Take photo');
 
@@ -73,7 +73,7 @@ test('the photo limit is explained, without a retry', async () => {
 
 describe('import', () => {
   test('fills the shot and labels its thumbnail', async () => {
-    const app = await openCapture(await createCaptureRental());
+    const app = await openCapture(await createRentalFixture());
     app.filePicker.queueFile(await createJpegFile());
 
     await app.pressButton('Import');
@@ -83,7 +83,7 @@ describe('import', () => {
   });
 
   test('names the cause of a refusal and stores nothing', async () => {
-    const app = await openCapture(await createCaptureRental());
+    const app = await openCapture(await createRentalFixture());
     const path = await createJpegFile();
     writeFileSync(path, 'This is a text file, whatever its name says.');
     app.filePicker.queueFile(path);
@@ -95,7 +95,7 @@ describe('import', () => {
   });
 
   test('stays on the shot when the picker is cancelled', async () => {
-    const app = await openCapture(await createCaptureRental());
+    const app = await openCapture(await createRentalFixture());
 
     await app.pressButton('Import');
     await waitForShutter();

@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { setUpRental } from '../../services/exports/exportSetup';
+import { createExportFixture } from '../../support/createExportFixture';
 import { renderApp } from '../../support/renderApp';
-import { readSharedPdf, waitForShare } from '../Export/exportDriver';
+import { readSharedPdf, waitForShare } from '../../support/exportDriver';
 
 async function chooseZone(app, name) {
   await app.user.press(await screen.findByText('List'));
   await app.user.press(await screen.findByText(name));
 }
 
-async function openClaim(zoneName, setupOptions) {
-  const app = await renderApp((await setUpRental(setupOptions)).services);
+async function openClaim(zoneName, fixtureOptions) {
+  const app = await renderApp((await createExportFixture(fixtureOptions)).services);
   await app.pressButton(/Compact hatchback/);
   await app.pressButton(/Answer a claim/);
   await screen.findByText('Which part is the claim about?');

@@ -4,12 +4,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getRentalRecord } from '../../../src/services/rentals/getRentalRecord';
 import { updateSettings } from '../../../src/services/settings/updateSettings';
-import { GPS_EXIF, setUpRental } from '../../services/exports/exportSetup';
+import { GPS_EXIF, createExportFixture } from '../../support/createExportFixture';
+import { createJpegFile } from '../../support/createJpegFile';
 import { createTestServices } from '../../support/createTestServices';
 import { readPackage } from '../../support/exportPackage';
-import { createJpegFile, createRental, importPhoto, takePhoto } from '../../support/factories';
+import { createRental, importPhoto, takePhoto } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
-import { openExport, pressControl, waitForShare } from './exportDriver';
+import { openExport, pressControl, waitForShare } from '../../support/exportDriver';
 
 const getMimeTypes = ({ files }) => files.map(({ mimeType }) => mimeType);
 
@@ -26,7 +27,7 @@ test('a rental without photos offers to start pickup', async () => {
 
 describe('the toggles', () => {
   test('the map toggle starts from its setting', async () => {
-    const { services, context } = await setUpRental();
+    const { services, context } = await createExportFixture();
     await updateSettings(context, { isMapEnabled: true });
 
     await openExport(services);
@@ -35,13 +36,15 @@ describe('the toggles', () => {
   });
 
   test('the map toggle is hidden in a build without a token', async () => {
-    await openExport((await setUpRental({ conditions: { map: 'noToken' } })).services);
+    await openExport((await createExportFixture({ conditions: { map: 'noToken' } })).services);
 
     expect(screen.queryByRole('switch', { name: 'Include map' })).toBeNull();
   });
 
   test('switching the map on offline says that there will be none', async () => {
-    const app = await openExport((await setUpRental({ conditions: { isOnline: false } })).services);
+    const app = await openExport(
+      (await createExportFixture({ conditions: { isOnline: false } })).services,
+    );
 
     await pressControl(app, 'switch', 'Include map');
 
@@ -49,7 +52,7 @@ describe('the toggles', () => {
   });
 
   test('paperwork starts off, with a notice that the backup is incomplete', async () => {
-    const { services, rentalId } = await setUpRental();
+    const { services, rentalId } = await createExportFixture();
     await takePhoto(services, { rentalId, slotKey: 'paperwork_agreement' });
 
     await openExport(services);
@@ -59,7 +62,7 @@ describe('the toggles', () => {
   });
 
   test('with location off the renter can still include an import that holds one', async () => {
-    const { services, rentalId } = await setUpRental();
+    const { services, rentalId } = await createExportFixture();
     await importPhoto(services, { rentalId, path: await createJpegFile({ exif: GPS_EXIF }) });
     const app = await openExport(services);
 
@@ -75,7 +78,7 @@ describe('the toggles', () => {
 
 describe('sharing', () => {
   test('the PDF can be shared alone after both were offered', async () => {
-    const app = await openExport((await setUpRental()).services);
+    const app = await openExport((await createExportFixture()).services);
     await app.pressButton('Export and share');
     await waitForShare(app);
 
@@ -89,7 +92,7 @@ describe('sharing', () => {
   });
 
   test('an earlier export can be shared again', async () => {
-    const { services, runExport } = await setUpRental();
+    const { services, runExport } = await createExportFixture();
     await runExport();
     const app = await openExport(services);
 
@@ -100,7 +103,7 @@ describe('sharing', () => {
   });
 
   test('an earlier export says when the system has removed its files', async () => {
-    const { services, runExport } = await setUpRental();
+    const { services, runExport } = await createExportFixture();
     await runExport();
     await rm(`${services.platform.files.cacheDirectory}/exports`, { recursive: true });
 
@@ -112,7 +115,7 @@ describe('sharing', () => {
 
 describe('an export that does not finish', () => {
   test('Cancel closes the sheet and records nothing', async () => {
-    const { services, rentalId } = await setUpRental();
+    const { services, rentalId } = await createExportFixture();
     const createZip = jest
       .spyOn(services.platform.archiver, 'createZip')
       .mockImplementation(
@@ -131,7 +134,7 @@ describe('an export that does not finish', () => {
   });
 
   test('a lack of space is explained, and Try again works once there is room', async () => {
-    const app = await openExport((await setUpRental()).services);
+    const app = await openExport((await createExportFixture()).services);
     act(() => app.conditions.update({ storage: 'full' }));
     await app.pressButton('Export and share');
     await screen.findByText(/doesn’t have enough free space/);
@@ -143,8 +146,8 @@ describe('an export that does not finish', () => {
   });
 
   test('a missing original is named, and the rest can be exported', async () => {
-    const { services, photos, getEvidencePath } = await setUpRental();
-    await rm(getEvidencePath(photos[1].filePath));
+    const { services, photos, resolvePath } = await createExportFixture();
+    await rm(resolvePath(photos[1].filePath));
     const app = await openExport(services);
     await app.pressButton('Export and share');
     await screen.findByText('1 photo can’t be exported');
@@ -157,7 +160,7 @@ describe('an export that does not finish', () => {
   });
 
   test('leaving Purchase without unlocking starts no export', async () => {
-    const app = await openExport((await setUpRental({ isUnlocked: false })).services);
+    const app = await openExport((await createExportFixture({ isUnlocked: false })).services);
     await app.pressButton('Unlock and export');
     await screen.findByRole('button', { name: /^Buy / });
 

@@ -9,7 +9,7 @@ import {
   exportSampleRental,
   toBytes,
   writeZip,
-} from '../../services/packages/packageFixtures';
+} from '../../support/packageFixtures';
 import { createTestServices } from '../../support/createTestServices';
 import { renderApp } from '../../support/renderApp';
 

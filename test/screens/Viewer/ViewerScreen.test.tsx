@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { completeStage, createJpegFile, importPhoto } from '../../support/factories';
+import { createJpegFile } from '../../support/createJpegFile';
+import { completeStage, importPhoto } from '../../support/factories';
 import { openRental } from '../../support/openRental';
 
 async function openViewer() {

@@ -2,12 +2,12 @@ import { readFile } from 'node:fs/promises';
 
 import { getExportPaths } from '../../../src/services/exports/exportFiles';
 import { takePhoto } from '../../support/factories';
-import { setUpRental } from './exportSetup';
+import { createExportFixture } from '../../support/createExportFixture';
 
 const PREVIEW_WITH_MAP = { kind: 'pdfPreview', options: { isMapIncluded: true } };
 
 test('one request carries the location of every photo', async () => {
-  const { services, rentalId, runExport } = await setUpRental();
+  const { services, rentalId, runExport } = await createExportFixture();
   const location = { lat: 41.23703, lon: -8.67015 };
   await takePhoto(services, { rentalId, stageKind: 'return', location });
 
@@ -20,7 +20,7 @@ test('one request carries the location of every photo', async () => {
 });
 
 test('the map is embedded in the PDF', async () => {
-  const { context, runExport } = await setUpRental();
+  const { context, runExport } = await createExportFixture();
 
   const result = await runExport(PREVIEW_WITH_MAP);
 
@@ -35,7 +35,7 @@ test.each([
   ['the device is offline', { isOnline: false }, { isMapIncluded: true }],
   ['the build has no token', { map: 'noToken' }, { isMapIncluded: true }],
 ])('no map is requested when %s', async (_name, conditions, options) => {
-  const { services, runExport } = await setUpRental({ conditions });
+  const { services, runExport } = await createExportFixture({ conditions });
 
   const result = await runExport({ kind: 'pdfPreview', options });
 
@@ -44,16 +44,16 @@ test.each([
 });
 
 test.each(['error', 'hang'])('after a map %s the PDF prints the coordinates', async (map) => {
-  const { runExport, readPdfOf } = await setUpRental({ conditions: { map } });
+  const { runExport, readExportedPdf } = await createExportFixture({ conditions: { map } });
 
   const result = await runExport(PREVIEW_WITH_MAP);
 
   expect(result.isMapMissing).toBe(true);
-  expect((await readPdfOf(result)).text).toContain('38.76891, -9.12943');
+  expect((await readExportedPdf(result)).text).toContain('38.76891, -9.12943');
 });
 
 test('a hanging request is given 8 seconds', async () => {
-  const { services, runExport } = await setUpRental({ conditions: { map: 'hang' } });
+  const { services, runExport } = await createExportFixture({ conditions: { map: 'hang' } });
 
   await runExport(PREVIEW_WITH_MAP);
 
@@ -62,7 +62,7 @@ test('a hanging request is given 8 seconds', async () => {
 
 test('a reply that is not an image does not fail the export', async () => {
   const mapImageProvider = { fetchMapImage: async () => Buffer.from('<html>Sign in</html>') };
-  const { runExport } = await setUpRental({ mapImageProvider });
+  const { runExport } = await createExportFixture({ mapImageProvider });
 
   expect(await runExport(PREVIEW_WITH_MAP)).toMatchObject({
     status: 'exported',

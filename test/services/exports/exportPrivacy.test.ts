@@ -1,9 +1,10 @@
 import { exportClaim } from '../../../src/services/exports/exportClaim';
 import { updatePhotoNote } from '../../../src/services/photos/updatePhotoNote';
+import { createJpegFile } from '../../support/createJpegFile';
 import { exportPackage } from '../../support/exportPackage';
-import { createJpegFile, importPhoto, takePhoto } from '../../support/factories';
+import { importPhoto, takePhoto } from '../../support/factories';
 import { readPdf } from '../../support/readPdf';
-import { GPS_EXIF, setUpRental } from './exportSetup';
+import { GPS_EXIF, createExportFixture } from '../../support/createExportFixture';
 
 /** The text of the report and of every text file in the package. */
 function getAllText({ entries, readText }) {
@@ -12,15 +13,15 @@ function getAllText({ entries, readText }) {
 }
 
 describe('location', () => {
-  async function setUpLocatedImport() {
-    const setup = await setUpRental();
+  async function createLocatedImportFixture() {
+    const fixture = await createExportFixture();
     const path = await createJpegFile({ exif: GPS_EXIF });
-    await importPhoto(setup.services, { rentalId: setup.rentalId, stageKind: 'return', path });
-    return setup;
+    await importPhoto(fixture.services, { rentalId: fixture.rentalId, stageKind: 'return', path });
+    return fixture;
   }
 
   test('when included, is in the report and both manifests', async () => {
-    const { context, rentalId } = await setUpRental();
+    const { context, rentalId } = await createExportFixture();
 
     const { entries, readText } = await exportPackage(context, rentalId);
 
@@ -30,7 +31,7 @@ describe('location', () => {
   });
 
   test('when off, is in no file', async () => {
-    const { context, rentalId } = await setUpLocatedImport();
+    const { context, rentalId } = await createLocatedImportFixture();
 
     const text = getAllText(await exportPackage(context, rentalId, { isLocationIncluded: false }));
 
@@ -39,7 +40,7 @@ describe('location', () => {
   });
 
   test('when off, leaves out an imported original that holds GPS data', async () => {
-    const { context, rentalId } = await setUpLocatedImport();
+    const { context, rentalId } = await createLocatedImportFixture();
 
     const { entries, manifest } = await exportPackage(context, rentalId, {
       isLocationIncluded: false,
@@ -50,7 +51,7 @@ describe('location', () => {
   });
 
   test('when off, the report says why that original is not in the ZIP', async () => {
-    const { context, rentalId } = await setUpLocatedImport();
+    const { context, rentalId } = await createLocatedImportFixture();
 
     const text = getAllText(await exportPackage(context, rentalId, { isLocationIncluded: false }));
 
@@ -58,7 +59,7 @@ describe('location', () => {
   });
 
   test('when off, ships that original if the renter chooses, but not its coordinates', async () => {
-    const { context, rentalId } = await setUpLocatedImport();
+    const { context, rentalId } = await createLocatedImportFixture();
 
     const { manifest } = await exportPackage(context, rentalId, {
       isLocationIncluded: false,
@@ -76,9 +77,9 @@ describe('location', () => {
 describe('paperwork', () => {
   const NOTE = 'Card ending 4242';
 
-  async function setUpPaperwork() {
-    const setup = await setUpRental();
-    const { services, context, rentalId } = setup;
+  async function createPaperworkFixture() {
+    const fixture = await createExportFixture();
+    const { services, context, rentalId } = fixture;
     const photo = await takePhoto(services, {
       rentalId,
       slotKey: 'paperwork_agreement',
@@ -86,13 +87,13 @@ describe('paperwork', () => {
       path: await createJpegFile({ width: 333, height: 444 }),
     });
     await updatePhotoNote(context, { rentalId, photoId: photo.id, note: NOTE });
-    return setup;
+    return fixture;
   }
 
   const hasPaperworkImage = (pdf) => Buffer.from(pdf).includes('/Width 333');
 
   test('is left out of the ZIP and the PDF by default', async () => {
-    const { context, rentalId } = await setUpPaperwork();
+    const { context, rentalId } = await createPaperworkFixture();
 
     const { entries, manifest } = await exportPackage(context, rentalId);
 
@@ -102,7 +103,7 @@ describe('paperwork', () => {
   });
 
   test('leaks neither its note nor its position while left out', async () => {
-    const { context, rentalId } = await setUpPaperwork();
+    const { context, rentalId } = await createPaperworkFixture();
 
     const text = getAllText(await exportPackage(context, rentalId));
 
@@ -110,7 +111,7 @@ describe('paperwork', () => {
   });
 
   test('is in the ZIP and the PDF when switched on', async () => {
-    const { context, rentalId } = await setUpPaperwork();
+    const { context, rentalId } = await createPaperworkFixture();
 
     const { entries, manifest } = await exportPackage(context, rentalId, {
       isPaperworkIncluded: true,
@@ -121,9 +122,11 @@ describe('paperwork', () => {
   });
 
   test('is not in a claim PDF, which has no location either', async () => {
-    const { context, rentalId, readPdfOf } = await setUpPaperwork();
+    const { context, rentalId, readExportedPdf } = await createPaperworkFixture();
 
-    const { text } = await readPdfOf(await exportClaim(context, { rentalId, zone: 'bonnet' }));
+    const { text } = await readExportedPdf(
+      await exportClaim(context, { rentalId, zone: 'bonnet' }),
+    );
 
     expect(text).not.toMatch(/Card ending|Rental agreement|38\.768/);
   });

@@ -4,7 +4,7 @@ import { getExportPaths } from '../../../src/services/exports/exportFiles';
 import { deleteRental } from '../../../src/services/rentals/deleteRental';
 import { exportPackage } from '../../support/exportPackage';
 import { completeStage, createRental } from '../../support/factories';
-import { setUpRental } from './exportSetup';
+import { createExportFixture } from '../../support/createExportFixture';
 
 const WATERMARK = 'Preview – not a complete evidence package';
 
@@ -16,13 +16,13 @@ async function expectNothingExported({ getRecord, listCacheFiles }) {
 }
 
 test('a locked rental cannot export the full package', async () => {
-  const { runExport } = await setUpRental({ isUnlocked: false });
+  const { runExport } = await createExportFixture({ isUnlocked: false });
 
   await expect(runExport()).rejects.toMatchObject({ code: 'rentalLocked' });
 });
 
 test('a rental without photos cannot be exported', async () => {
-  const { services, runExport } = await setUpRental();
+  const { services, runExport } = await createExportFixture();
   const rentalId = await createRental(services);
 
   await expect(runExport({ rentalId, kind: 'pdfPreview' })).rejects.toMatchObject({
@@ -31,13 +31,15 @@ test('a rental without photos cannot be exported', async () => {
 });
 
 test('a preview has the watermark even when the rental is unlocked', async () => {
-  const { runExport, readPdfOf } = await setUpRental();
+  const { runExport, readExportedPdf } = await createExportFixture();
 
-  expect((await readPdfOf(await runExport({ kind: 'pdfPreview' }))).text).toContain(WATERMARK);
+  expect((await readExportedPdf(await runExport({ kind: 'pdfPreview' }))).text).toContain(
+    WATERMARK,
+  );
 });
 
 test('an export records its kind, its file sizes and a timeline event', async () => {
-  const { context, runExport, getRecord } = await setUpRental();
+  const { context, runExport, getRecord } = await createExportFixture();
 
   const { pdfPath, zipPath } = getExportPaths(context, (await runExport()).export);
 
@@ -54,7 +56,7 @@ test('an export records its kind, its file sizes and a timeline event', async ()
 });
 
 test('progress starts with every step at 0 and ends with every step at 1', async () => {
-  const { runExport } = await setUpRental();
+  const { runExport } = await createExportFixture();
   const onProgress = jest.fn();
 
   await runExport({ onProgress, options: { isMapIncluded: true } });
@@ -68,8 +70,8 @@ test('progress starts with every step at 0 and ends with every step at 1', async
 });
 
 test('missing renditions are rebuilt for the PDF', async () => {
-  const { context, rentalId, runExport, getEvidencePath } = await setUpRental();
-  await rm(getEvidencePath(`rentals/${rentalId}/derived`), { recursive: true });
+  const { context, rentalId, runExport, resolvePath } = await createExportFixture();
+  await rm(resolvePath(`rentals/${rentalId}/derived`), { recursive: true });
 
   const result = await runExport({ kind: 'pdfPreview' });
 
@@ -78,7 +80,7 @@ test('missing renditions are rebuilt for the PDF', async () => {
 });
 
 test('the cache keeps only the newest ZIP of all rentals', async () => {
-  const { services, context, runExport, listCacheFiles } = await setUpRental();
+  const { services, context, runExport, listCacheFiles } = await createExportFixture();
   await runExport();
   const rentalId = await createRental(services, { vehicleLabel: 'Van' });
   await completeStage(services, { rentalId, slotKeys: ['odometer'] });
@@ -102,18 +104,18 @@ describe('an unreadable original', () => {
     ['missing', 'fullPackage', rm],
     ['altered', 'pdfPreview', alterFile],
   ])('that is %s stops a %s export and is named', async (_name, kind, damageFile) => {
-    const setup = await setUpRental();
-    await damageFile(setup.getEvidencePath(setup.photos[1].filePath));
+    const fixture = await createExportFixture();
+    await damageFile(fixture.resolvePath(fixture.photos[1].filePath));
 
-    const result = await setup.runExport({ kind });
+    const result = await fixture.runExport({ kind });
 
-    expect(result).toEqual({ status: 'unreadable', photoIds: [setup.photos[1].id] });
-    await expectNothingExported(setup);
+    expect(result).toEqual({ status: 'unreadable', photoIds: [fixture.photos[1].id] });
+    await expectNothingExported(fixture);
   });
 
   test('is marked unreadable once the renter exports the rest', async () => {
-    const { context, rentalId, photos, getEvidencePath } = await setUpRental();
-    await alterFile(getEvidencePath(photos[1].filePath));
+    const { context, rentalId, photos, resolvePath } = await createExportFixture();
+    await alterFile(resolvePath(photos[1].filePath));
 
     const { entries, manifest } = await exportPackage(context, rentalId, {
       unreadablePhotoIds: [photos[1].id],
@@ -124,8 +126,8 @@ describe('an unreadable original', () => {
   });
 
   test('is named with those already accepted', async () => {
-    const { runExport, photos, getEvidencePath } = await setUpRental();
-    await Promise.all(photos.map(({ filePath }) => rm(getEvidencePath(filePath))));
+    const { runExport, photos, resolvePath } = await createExportFixture();
+    await Promise.all(photos.map(({ filePath }) => rm(resolvePath(filePath))));
 
     const result = await runExport({ unreadablePhotoIds: [photos[0].id] });
 
@@ -137,16 +139,16 @@ describe('an interrupted export', () => {
   test.each(['originals', 'report', 'archive'])(
     'leaves nothing when cancelled during the %s step',
     async (cancelledStep) => {
-      const setup = await setUpRental();
+      const fixture = await createExportFixture();
       const controller = new AbortController();
       const onProgress = (progress) =>
         progress.some(({ step, fraction }) => step === cancelledStep && fraction > 0) &&
         controller.abort();
 
-      const result = await setup.runExport({ signal: controller.signal, onProgress });
+      const result = await fixture.runExport({ signal: controller.signal, onProgress });
 
       expect(result).toEqual({ status: 'cancelled' });
-      await expectNothingExported(setup);
+      await expectNothingExported(fixture);
     },
   );
 
@@ -156,23 +158,25 @@ describe('an interrupted export', () => {
     ['archiver', 'createZip'],
     ['files', 'moveFile'],
   ])('leaves nothing when %s.%s fails', async (adapterName, methodName) => {
-    const setup = await setUpRental();
-    jest.spyOn(setup.context.platform[adapterName], methodName).mockRejectedValue(new Error('EIO'));
+    const fixture = await createExportFixture();
+    jest
+      .spyOn(fixture.context.platform[adapterName], methodName)
+      .mockRejectedValue(new Error('EIO'));
 
-    await expect(setup.runExport()).rejects.toThrow('EIO');
+    await expect(fixture.runExport()).rejects.toThrow('EIO');
 
-    await expectNothingExported(setup);
+    await expectNothingExported(fixture);
   });
 
   test('is refused before any write when free space is short', async () => {
-    const setup = await setUpRental();
-    setup.services.conditions.update({ storage: 'full' });
+    const fixture = await createExportFixture();
+    fixture.services.conditions.update({ storage: 'full' });
 
-    await expect(setup.runExport()).rejects.toMatchObject({ code: 'exportNeedsSpace' });
+    await expect(fixture.runExport()).rejects.toMatchObject({ code: 'exportNeedsSpace' });
   });
 
   test('keeps the earlier ZIP', async () => {
-    const { context, runExport, listCacheFiles } = await setUpRental();
+    const { context, runExport, listCacheFiles } = await createExportFixture();
     await runExport();
     const earlierFiles = await listCacheFiles();
     jest.spyOn(context.platform.archiver, 'createZip').mockRejectedValue(new Error('EIO'));
@@ -186,7 +190,7 @@ describe('an interrupted export', () => {
     ['files', 'copyFile'],
     ['archiver', 'createZip'],
   ])('leaves no file when the rental is deleted before %s.%s', async (adapterName, methodName) => {
-    const { context, rentalId, runExport, listCacheFiles } = await setUpRental();
+    const { context, rentalId, runExport, listCacheFiles } = await createExportFixture();
     const adapter = context.platform[adapterName];
     const method = adapter[methodName];
     jest.spyOn(adapter, methodName).mockImplementationOnce(async (...args) => {

@@ -5,14 +5,15 @@ import { restorePackage } from '../../../src/services/packages/restorePackage';
 import { deletePhoto } from '../../../src/services/photos/deletePhoto';
 import { updatePhotoNote } from '../../../src/services/photos/updatePhotoNote';
 import { computeSha256 } from '../../support/computeSha256';
-import { createTemporaryDirectory } from '../../support/createTestPlatform';
+import { createJpegFile } from '../../support/createJpegFile';
+import { createTemporaryDirectory } from '../../support/createTemporaryDirectory';
 import { createTestServices } from '../../support/createTestServices';
 import { exportPackage } from '../../support/exportPackage';
-import { createJpegFile, finishStage, importPhoto, takePhoto } from '../../support/factories';
-import { setUpRental } from './exportSetup';
+import { finishStage, importPhoto, takePhoto } from '../../support/factories';
+import { createExportFixture } from '../../support/createExportFixture';
 
 test('the ZIP holds the report, manifests, originals, timestamp files and instructions', async () => {
-  const { context, rentalId } = await setUpRental({ isTimestampRequested: true });
+  const { context, rentalId } = await createExportFixture({ isTimestampRequested: true });
 
   const { entries } = await exportPackage(context, rentalId);
 
@@ -30,7 +31,7 @@ test('the ZIP holds the report, manifests, originals, timestamp files and instru
 });
 
 test('SHA256SUMS lists every other file with its hash', async () => {
-  const { context, rentalId } = await setUpRental({ isTimestampRequested: true });
+  const { context, rentalId } = await createExportFixture({ isTimestampRequested: true });
 
   const { entries, readText } = await exportPackage(context, rentalId);
 
@@ -41,7 +42,7 @@ test('SHA256SUMS lists every other file with its hash', async () => {
 });
 
 test('the PDF beside the ZIP is the one inside it', async () => {
-  const { context, rentalId } = await setUpRental();
+  const { context, rentalId } = await createExportFixture();
 
   const { entries, pdfPath } = await exportPackage(context, rentalId);
 
@@ -49,7 +50,7 @@ test('the PDF beside the ZIP is the one inside it', async () => {
 });
 
 test('an imported PNG keeps its bytes and its extension', async () => {
-  const { services, context, rentalId } = await setUpRental();
+  const { services, context, rentalId } = await createExportFixture();
   const path = `${await createTemporaryDirectory()}/scuff.png`;
   await sharp(await createJpegFile()).toFile(path);
   await importPhoto(services, { rentalId, stageKind: 'return', zone: 'bonnet', path });
@@ -62,7 +63,7 @@ test('an imported PNG keeps its bytes and its extension', async () => {
 });
 
 test('an addendum has its own file names and manifest text', async () => {
-  const { services, context, rentalId } = await setUpRental();
+  const { services, context, rentalId } = await createExportFixture();
   const photo = await takePhoto(services, { rentalId, slotKey: 'exterior_front' });
   await finishStage(services, { rentalId });
 
@@ -78,7 +79,7 @@ test('an addendum has its own file names and manifest text', async () => {
 });
 
 test('an unfinished set is exported without a hash or a manifest text', async () => {
-  const { services, context, rentalId } = await setUpRental();
+  const { services, context, rentalId } = await createExportFixture();
   await takePhoto(services, { rentalId, stageKind: 'return' });
 
   const { entries, manifest } = await exportPackage(context, rentalId);
@@ -89,7 +90,7 @@ test('an unfinished set is exported without a hash or a manifest text', async ()
 });
 
 test('a deleted photo has no file but keeps its line in the hashed text', async () => {
-  const { context, rentalId, photos } = await setUpRental();
+  const { context, rentalId, photos } = await createExportFixture();
   await deletePhoto(context, { rentalId, photoId: photos[0].id });
 
   const { entries, manifest } = await exportPackage(context, rentalId);
@@ -99,7 +100,7 @@ test('a deleted photo has no file but keeps its line in the hashed text', async 
 });
 
 test('a photo that a restored package omitted stays omitted for the same reason', async () => {
-  const { services, context, rentalId } = await setUpRental();
+  const { services, context, rentalId } = await createExportFixture();
   const paperwork = await takePhoto(services, { rentalId, slotKey: 'paperwork_agreement' });
   const { zipPath } = await exportPackage(context, rentalId);
   const newPhone = await createTestServices();
@@ -117,7 +118,7 @@ test('a photo that a restored package omitted stays omitted for the same reason'
 });
 
 test('a photo replaced by a retake is not exported', async () => {
-  const { services, context, rentalId } = await setUpRental();
+  const { services, context, rentalId } = await createExportFixture();
   await takePhoto(services, { rentalId, stageKind: 'return' });
   const retake = await takePhoto(services, { rentalId, stageKind: 'return' });
 
@@ -128,7 +129,7 @@ test('a photo replaced by a retake is not exported', async () => {
 });
 
 test('manifest.json keeps a note exactly as it was saved', async () => {
-  const { context, rentalId, photos } = await setUpRental();
+  const { context, rentalId, photos } = await createExportFixture();
   const note = '=SUM(A1), "خدش"\n划痕 🚗';
   await updatePhotoNote(context, { rentalId, photoId: photos[0].id, note });
 
@@ -138,7 +139,7 @@ test('manifest.json keeps a note exactly as it was saved', async () => {
 });
 
 test('manifest.json holds no local path and no unlock state', async () => {
-  const { context, rentalId } = await setUpRental({ isTimestampRequested: true });
+  const { context, rentalId } = await createExportFixture({ isTimestampRequested: true });
 
   const { readText } = await exportPackage(context, rentalId);
 
@@ -146,7 +147,7 @@ test('manifest.json holds no local path and no unlock state', async () => {
 });
 
 test('a pending timestamp is exported as pending', async () => {
-  const { context, rentalId } = await setUpRental({
+  const { context, rentalId } = await createExportFixture({
     isTimestampRequested: true,
     conditions: { isOnline: false },
   });
@@ -157,10 +158,10 @@ test('a pending timestamp is exported as pending', async () => {
 });
 
 test('a timestamp whose token file is lost is exported as failed', async () => {
-  const setup = await setUpRental({ isTimestampRequested: true });
-  await rm(setup.getEvidencePath((await setup.getRecord()).timestamps[0].tokenPath));
+  const fixture = await createExportFixture({ isTimestampRequested: true });
+  await rm(fixture.resolvePath((await fixture.getRecord()).timestamps[0].tokenPath));
 
-  const { manifest } = await exportPackage(setup.context, setup.rentalId);
+  const { manifest } = await exportPackage(fixture.context, fixture.rentalId);
 
   expect(manifest.photoSets[0].timestamp).toMatchObject({ status: 'failed', genTime: null });
 });

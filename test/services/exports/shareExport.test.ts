@@ -3,7 +3,7 @@ import { rm } from 'node:fs/promises';
 import { getExportPaths } from '../../../src/services/exports/exportFiles';
 import { getCachedExportFiles } from '../../../src/services/exports/getCachedExportFiles';
 import { shareExport } from '../../../src/services/exports/shareExport';
-import { setUpRental } from './exportSetup';
+import { createExportFixture } from '../../support/createExportFixture';
 
 test.each([
   [
@@ -12,7 +12,7 @@ test.each([
   ],
   [['zip'], ['application/zip']],
 ])('sharing %j hands those files to the share sheet', async (fileTypes, expectedMimeTypes) => {
-  const { services, context, runExport } = await setUpRental();
+  const { services, context, runExport } = await createExportFixture();
   const result = await runExport();
 
   await shareExport(context, { exportId: result.export.id, fileTypes });
@@ -22,7 +22,7 @@ test.each([
 });
 
 test('a file that the system removed from the cache is refused', async () => {
-  const { context, runExport } = await setUpRental();
+  const { context, runExport } = await createExportFixture();
   const result = await runExport({ kind: 'pdfPreview' });
   await rm(getExportPaths(context, result.export).pdfPath);
 
@@ -32,7 +32,7 @@ test('a file that the system removed from the cache is refused', async () => {
 });
 
 test('an earlier package keeps only its PDF', async () => {
-  const { context, rentalId, runExport } = await setUpRental();
+  const { context, rentalId, runExport } = await createExportFixture();
   const earlier = await runExport();
   const newest = await runExport();
 

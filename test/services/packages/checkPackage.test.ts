@@ -13,7 +13,7 @@ import {
   toBytes,
   updateChecksums,
   writeZip,
-} from './packageFixtures';
+} from '../../support/packageFixtures';
 
 const TOKEN_PATH = 'timestamps/pickup.tsr';
 

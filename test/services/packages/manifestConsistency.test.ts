@@ -1,6 +1,6 @@
 import { checkPackage } from '../../../src/services/packages/checkPackage';
 import { createTestServices } from '../../support/createTestServices';
-import { editManifest, exportSampleRental, writeZip } from './packageFixtures';
+import { editManifest, exportSampleRental, writeZip } from '../../support/packageFixtures';
 
 let entries;
 

@@ -9,7 +9,7 @@ import {
   prefixEntries,
   toBytes,
   writeTemporaryFile,
-} from './packageFixtures';
+} from '../../support/packageFixtures';
 
 const CONTENT = toBytes('content');
 const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';

@@ -13,7 +13,7 @@ import { createTestServices } from '../../support/createTestServices';
 import { exportPackage } from '../../support/exportPackage';
 import { createRental, finishStage, takePhoto } from '../../support/factories';
 import { readPdf } from '../../support/readPdf';
-import { alterLastByte, exportSampleRental, writeZip } from './packageFixtures';
+import { alterLastByte, exportSampleRental, writeZip } from '../../support/packageFixtures';
 
 let sample;
 let rentalId;

@@ -1,7 +1,7 @@
 import { deletePhoto } from '../../../src/services/photos/deletePhoto';
 import { setDamageMarkListed } from '../../../src/services/photos/setDamageMarkListed';
 import { createRental } from '../../support/factories';
-import { createRentalFixture } from '../rentalFixture';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 function deleteRentalPhoto({ context, rentalId }, photo) {
   return deletePhoto(context, { rentalId, photoId: photo.id });

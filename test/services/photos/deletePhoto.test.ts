@@ -1,7 +1,7 @@
 import { getExportDirectory } from '../../../src/services/paths';
 import { deletePhoto } from '../../../src/services/photos/deletePhoto';
 import { createRental } from '../../support/factories';
-import { createRentalFixture } from '../rentalFixture';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 function deleteRentalPhoto({ context, rentalId }, photo) {
   return deletePhoto(context, { rentalId, photoId: photo.id });
@@ -106,7 +106,7 @@ describe('in a finished set', () => {
 test('cached exports, which hold copies of the photo, are removed', async () => {
   const fixture = await createRentalFixture();
   const exportDirectory = getExportDirectory(fixture.context, fixture.rentalId);
-  await fixture.files.makeDirectory(exportDirectory);
+  await fixture.files.createDirectory(exportDirectory);
   await fixture.files.writeBytes(`${exportDirectory}/package.zip`, Uint8Array.of(1));
 
   await deleteRentalPhoto(fixture, await fixture.takePhoto());

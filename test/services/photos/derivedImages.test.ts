@@ -4,8 +4,8 @@ import sharp from 'sharp';
 
 import { ensureDerivedImage } from '../../../src/services/photos/derivedImages';
 import { getPhotoUri } from '../../../src/services/photos/getPhotoUri';
-import { createJpegFile } from '../../support/factories';
-import { createRentalFixture } from '../rentalFixture';
+import { createJpegFile } from '../../support/createJpegFile';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 async function createPhoto(path?) {
   const fixture = await createRentalFixture();

@@ -2,8 +2,8 @@ import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 
 import { importPhoto } from '../../../src/services/photos/importPhoto';
-import { createJpegFile } from '../../support/factories';
-import { createRentalFixture } from '../rentalFixture';
+import { createJpegFile } from '../../support/createJpegFile';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 const DATED_EXIF = {
   IFD2: { DateTimeOriginal: '2020:05:04 18:39:11', OffsetTimeOriginal: '-04:00' },

@@ -4,8 +4,8 @@ import { discardTemporaryPhoto } from '../../../src/services/photos/discardTempo
 import { savePhoto } from '../../../src/services/photos/savePhoto';
 import { updateSettings } from '../../../src/services/settings/updateSettings';
 import { computeSha256 } from '../../support/computeSha256';
-import { createJpegFile } from '../../support/factories';
-import { createRentalFixture } from '../rentalFixture';
+import { createJpegFile } from '../../support/createJpegFile';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 describe('the original', () => {
   test('is stored unmodified, with its SHA-256', async () => {

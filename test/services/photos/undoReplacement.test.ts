@@ -1,6 +1,6 @@
 import { deletePhoto } from '../../../src/services/photos/deletePhoto';
 import { undoReplacement } from '../../../src/services/photos/undoReplacement';
-import { createRentalFixture } from '../rentalFixture';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 function restorePhoto({ context, rentalId }, photo) {
   return undoReplacement(context, { rentalId, photoId: photo.id });

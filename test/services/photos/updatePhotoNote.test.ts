@@ -1,5 +1,5 @@
 import { updatePhotoNote } from '../../../src/services/photos/updatePhotoNote';
-import { createRentalFixture } from '../rentalFixture';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 async function createPhotoWithNote(initialNote) {
   const { context, rentalId, completeStage, getRecord } = await createRentalFixture();

@@ -1,7 +1,8 @@
 import { checkPhotoQuality } from '../../../src/services/quality/checkPhotoQuality';
+import { createJpegFile } from '../../support/createJpegFile';
 import { createTestServices } from '../../support/createTestServices';
 import { darken, defocus, degradePhoto, shake } from '../../support/degradePhoto';
-import { createJpegFile, createRental, takePhoto } from '../../support/factories';
+import { createRental, takePhoto } from '../../support/factories';
 
 async function checkDegradedPhoto(degradation, slotKey = 'exterior_front') {
   const services = await createTestServices();

@@ -3,7 +3,7 @@ import { getExportDirectory } from '../../../src/services/paths';
 import { savePhoto } from '../../../src/services/photos/savePhoto';
 import { deleteRental } from '../../../src/services/rentals/deleteRental';
 import { createRental, takePhoto } from '../../support/factories';
-import { createRentalFixture } from '../rentalFixture';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 test('every row of the rental is removed', async () => {
   const { context, rentalId, ...fixture } = await createRentalFixture();
@@ -31,7 +31,7 @@ test('originals and derived images are removed, also those still being built', a
 
 test('exports and the camera file of a failed save are removed from the cache', async () => {
   const { context, rentalId, files, ...fixture } = await createRentalFixture();
-  await files.makeDirectory(getExportDirectory(context, rentalId));
+  await files.createDirectory(getExportDirectory(context, rentalId));
   await files.writeBytes(`${getExportDirectory(context, rentalId)}/a.pdf`, Uint8Array.of(1));
   fixture.services.conditions.update({ storage: 'full' });
   await savePhoto(context, await fixture.createShot()).catch(() => undefined);

@@ -1,5 +1,5 @@
 import { updateRental } from '../../../src/services/rentals/updateRental';
-import { createRentalFixture } from '../rentalFixture';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 test('an update stores the fields and its time', async () => {
   const { context, rentalId, services, getRecord } = await createRentalFixture();

@@ -1,7 +1,7 @@
 import { savePhoto } from '../../../src/services/photos/savePhoto';
 import { finishPhotoSet } from '../../../src/services/stages/finishPhotoSet';
 import { computeSha256 } from '../../support/computeSha256';
-import { createRentalFixture } from '../rentalFixture';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 function computeExpectedHash(...sortedPhotos) {
   const lines = sortedPhotos.map((photo) => `${photo.slotKey}|${photo.sha256}|${photo.capturedAt}`);

@@ -1,5 +1,5 @@
 import { skipSlot } from '../../../src/services/stages/skipSlot';
-import { createRentalFixture } from '../rentalFixture';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 function skipRentalSlot({ context, rentalId }, slotKey, stageKind = 'pickup') {
   return skipSlot(context, { rentalId, stageKind, slotKey });

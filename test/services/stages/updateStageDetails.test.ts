@@ -1,5 +1,5 @@
 import { updateStageDetails } from '../../../src/services/stages/updateStageDetails';
-import { createRentalFixture } from '../rentalFixture';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 async function updateAndReadRecord({ context, rentalId, getRecord }, stageKind, fields) {
   await updateStageDetails(context, { rentalId, stageKind, fields });

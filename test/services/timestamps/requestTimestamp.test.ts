@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 
-import { AUTHORITY_CERTIFICATE_PEM } from '../../../dev/timestamps/fakeTimestampClient';
+import { AUTHORITY_CERTIFICATE_PEM } from '../../../dev/timestamps/developmentCredentials';
 import { deleteRental } from '../../../src/services/rentals/deleteRental';
 import { requestTimestamp } from '../../../src/services/timestamps/requestTimestamp';
 import { readGenTime, runOpenssl } from '../../evidence/timestamp/opensslAuthority';

@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
-import { DEFAULT_EXPORT_OPTIONS } from '../../../src/domain/exportOptions';
-import { getExportPaths } from '../../../src/services/exports/exportFiles';
-import { exportRental } from '../../../src/services/exports/exportRental';
-import { buyAndUnlock } from '../../support/exportPackage';
-import { readPdf } from '../../support/readPdf';
-import { createRentalFixture } from '../rentalFixture';
+import { DEFAULT_EXPORT_OPTIONS } from '../../src/domain/exportOptions';
+import { getExportPaths } from '../../src/services/exports/exportFiles';
+import { exportRental } from '../../src/services/exports/exportRental';
+import { buyAndUnlock } from './exportPackage';
+import { readPdf } from './readPdf';
+import { createRentalFixture } from './createRentalFixture';
 
 export const GPS_EXIF = {
   IFD3: {
@@ -17,7 +17,7 @@ export const GPS_EXIF = {
 };
 
 /** An unlocked rental whose finished pickup holds two photos of the front and the rear. */
-export async function setUpRental({
+export async function createExportFixture({
   isUnlocked = true,
   isTimestampRequested = false,
   ...platformOptions
@@ -34,8 +34,7 @@ export async function setUpRental({
   return {
     ...fixture,
     photos,
-    getEvidencePath: fixture.resolvePath,
-    readPdfOf: async (result) =>
+    readExportedPdf: async (result) =>
       readPdf(await readFile(getExportPaths(context, result.export).pdfPath)),
     runExport: ({ options, ...input } = {}) =>
       exportRental(context, {

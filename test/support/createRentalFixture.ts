@@ -1,21 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { join } from 'node:path';
 
 import { insertPhoto } from '../../src/database/photoQueries';
 import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
-import { createTestServices } from '../support/createTestServices';
-import * as factories from '../support/factories';
+import { skipSlot } from '../../src/services/stages/skipSlot';
+import { createJpegFile } from './createJpegFile';
+import { createTestServices } from './createTestServices';
+import * as factories from './factories';
+import { listFiles } from './listFiles';
 
-/** The files below `directory`, relative to it and sorted. */
-export function listFiles(directory) {
-  return readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => relative(directory, join(entry.parentPath, entry.name)))
-    .sort();
-}
-
-/** Opens the services with one new rental, and binds the factories to it. */
+/** Opens the services with one new rental that has `fields`, and binds the factories to it. */
 export async function createRentalFixture({ fields, ...platformOptions } = {}) {
   const services = await createTestServices(platformOptions);
   const rentalId = await factories.createRental(services, fields);
@@ -39,6 +33,18 @@ export async function createRentalFixture({ fields, ...platformOptions } = {}) {
       (await getRentalRecord(services.context, rentalId)).events.map(({ type }) => type),
     resolvePath: (relativePath) => join(files.evidenceDirectory, relativePath),
 
+    async skipSlots(slotKeys, stageKind = 'pickup') {
+      for (const slotKey of slotKeys) {
+        await skipSlot(services.context, { rentalId, stageKind, slotKey });
+      }
+    },
+
+    getCaptureScope: async (stageKind = 'pickup', skippedMarkIds = []) => ({
+      record: await getRentalRecord(services.context, rentalId),
+      stageKind,
+      skippedMarkIds,
+    }),
+
     /** The input of `savePhoto` for a new camera file. */
     async createShot(input?) {
       const path = `${files.cacheDirectory}/camera-${randomUUID()}.jpg`;
@@ -46,7 +52,7 @@ export async function createRentalFixture({ fields, ...platformOptions } = {}) {
         rentalId,
         stageKind: 'pickup',
         target: { slotKey: 'exterior_front' },
-        temporaryPath: await factories.createJpegFile({ path }),
+        temporaryPath: await createJpegFile({ path }),
         capturedAt: services.clock.now().toISOString(),
         location: null,
         ...input,

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { readPdf } from '../../support/readPdf';
-import { renderApp } from '../../support/renderApp';
+import { readPdf } from './readPdf';
+import { renderApp } from './renderApp';
 
 export const WATERMARK = 'Preview – not a complete evidence package';
 

@@ -2,13 +2,13 @@ import { writeFile } from 'node:fs/promises';
 
 import { zipSync } from 'fflate';
 
-import { deletePhoto } from '../../../src/services/photos/deletePhoto';
-import { getRentalRecord } from '../../../src/services/rentals/getRentalRecord';
-import { computeSha256 } from '../../support/computeSha256';
-import { createTemporaryDirectory } from '../../support/createTestPlatform';
-import { createTestServices } from '../../support/createTestServices';
-import { exportPackage } from '../../support/exportPackage';
-import { createRental, finishStage, importPhoto, takePhoto } from '../../support/factories';
+import { deletePhoto } from '../../src/services/photos/deletePhoto';
+import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
+import { computeSha256 } from './computeSha256';
+import { createTemporaryDirectory } from './createTemporaryDirectory';
+import { createTestServices } from './createTestServices';
+import { exportPackage } from './exportPackage';
+import { createRental, finishStage, importPhoto, takePhoto } from './factories';
 
 /**
  * Exports a rental with one of everything: a timestamped pickup with a damage mark, paperwork and

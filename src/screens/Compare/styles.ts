@@ -8,7 +8,7 @@ export const useStyles = createThemedStyles((colors) => ({
   stage: { flex: 3, gap: spacing.md, padding: spacing.md },
   sideBySide: { flexDirection: 'row' },
   photoCard: { flex: 1, gap: 0, padding: 0, overflow: 'hidden' },
-  photoArea: { flex: 1, backgroundColor: colors.black },
+  photoArea: { flex: 1, backgroundColor: colors.softFill },
   missingPhoto: {
     flex: 1,
     alignItems: 'center',

@@ -11,7 +11,6 @@ import { getUprightSize } from '../../../domain/photoGeometry';
 import { type RentalRecord, STAGE_KINDS, type StageKind } from '../../../domain/types';
 import { useStyles } from '../styles';
 import type { CompareMode } from '../useCompareScreen';
-import { PhotoBackdrop } from './PhotoBackdrop';
 import { PhotoCaption } from './PhotoCaption';
 import { WipeSlider } from './WipeSlider';
 
@@ -39,7 +38,6 @@ export function ComparisonView({ record, comparison, mode, onSwipe }: Comparison
     const label = joinLabels(comparison.label, STAGE_LABELS[stageKind]);
     return photo ? (
       <View style={styles.photoArea}>
-        <PhotoBackdrop photoId={photo.id} />
         <ZoomLayer zoom={zoom}>
           <FullPhoto photo={photo} size="large" label={label} />
         </ZoomLayer>

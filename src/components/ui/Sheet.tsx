@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../design-system';
 import { useDisplayLayout } from '../layout/useDisplayLayout';
+import { useMeasuredSize } from '../layout/useMeasuredSize';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { SheetHost } from './SheetHost';
@@ -58,6 +59,10 @@ function SheetPanel({ title, message, onClose, footer, children }: SheetProps) {
   const { margins, footerPosition } = getSheetLayout(layout);
   const isBroad = footerPosition === 'side';
 
+  const viewport = useMeasuredSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasOverflow = Math.floor(contentHeight) > Math.ceil(viewport.size.height);
+
   const offset = useSharedValue(SLIDE_DISTANCE);
   useEffect(() => offset.set(withTiming(0, { duration: SLIDE_DURATION_MS })), [offset]);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -88,6 +93,8 @@ function SheetPanel({ title, message, onClose, footer, children }: SheetProps) {
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
+            onLayout={viewport.onLayout}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             style={isBroad ? styles.fill : styles.scroll}
             contentContainerStyle={styles.content}
           >
@@ -95,7 +102,9 @@ function SheetPanel({ title, message, onClose, footer, children }: SheetProps) {
             {children}
             {footer && footerPosition === 'inline' && <Stack gap="sm">{footer}</Stack>}
           </ScrollView>
-          {footer && footerPosition === 'bottom' && <View style={styles.footer}>{footer}</View>}
+          {footer && footerPosition === 'bottom' && (
+            <View style={[styles.footer, hasOverflow && styles.dividedFooter]}>{footer}</View>
+          )}
           {footer && isBroad && (
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -135,7 +144,14 @@ const useStyles = createThemedStyles((colors) => ({
   broadBody: { flexDirection: 'row' },
   scroll: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
+  dividedFooter: { borderTopColor: colors.border },
   sideFooter: { flexGrow: 0, width: SIDE_FOOTER_WIDTH },
   sideFooterContent: {
     flexGrow: 1,

@@ -1,11 +1,12 @@
 import {
   Button,
-  Divider,
   ErrorNotice,
+  Icon,
   LinkRow,
-  ListRow,
   Notice,
+  Row,
   Sheet,
+  Text,
 } from '../../../components/ui';
 import { formatCount } from '../../../domain/format';
 import { countGuidedShots, findSlotPhoto, isAddendum } from '../../../domain/rentalRecord';
@@ -63,19 +64,26 @@ export function FinishSheet({ detail, photoSet }: FinishSheetProps) {
       footer={
         <>
           <ErrorNotice error={mutation.error} />
+          <TimestampExplanation />
           {renderButton(true)}
           {renderButton(false)}
         </>
       }
     >
       {!isAddendum(photoSet) && <LastChecks detail={detail} photoSet={photoSet} />}
-      <ListRow
-        icon="shield-checkmark-outline"
-        tone="success"
-        title="Independent timestamp"
-        subtitle="Shows these photos existed by now. Only a fingerprint is sent, never a photo."
-      />
     </Sheet>
+  );
+}
+
+/** Belongs in the footer, so that it is visible whenever the request button is. */
+function TimestampExplanation() {
+  return (
+    <Row gap="md">
+      <Icon name="shield-checkmark" color="success" />
+      <Text variant="secondary" color="textSecondary">
+        A timestamp shows these photos existed by now. Only a fingerprint is sent, never a photo.
+      </Text>
+    </Row>
   );
 }
 
@@ -118,7 +126,6 @@ function LastChecks({ detail, photoSet: { id, stageKind } }: FinishSheetProps) {
         subtitle="Optional: type in the odometer"
         onPress={() => detail.openStageForm(stageKind)}
       />
-      <Divider />
     </>
   );
 }

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-
+import { StartPickupButton } from '../rental/StartPickupButton';
 import { MessageView } from '../ui';
 
 interface NoPhotosViewProps {
@@ -8,16 +7,9 @@ interface NoPhotosViewProps {
 }
 
 export function NoPhotosView({ rentalId, message }: NoPhotosViewProps) {
-  const navigation = useNavigation();
   return (
-    <MessageView
-      icon="camera-outline"
-      title="No photos yet"
-      message={message}
-      action={{
-        label: 'Start pickup photos',
-        onPress: () => navigation.navigate('Capture', { rentalId, stageKind: 'pickup' }),
-      }}
-    />
+    <MessageView icon="camera-outline" title="No photos yet" message={message}>
+      <StartPickupButton rentalId={rentalId} />
+    </MessageView>
   );
 }

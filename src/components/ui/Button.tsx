@@ -48,6 +48,7 @@ export function Button(props: ButtonProps) {
         styles.button,
         fill && [styles.filled, { backgroundColor: colors[fill] }],
         variant === 'primary' && styles.raised,
+        variant === 'secondary' && [styles.outlined, { borderColor: colors.border }],
         props.style,
       ]}
     >
@@ -75,5 +76,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   filled: { minHeight: sizes.button },
+  outlined: { borderWidth: 1 },
   raised: { boxShadow: shadows.raised },
 });

@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Header, Screen, useDisplayLayout } from '../../components/layout';
 import { RentalLoader } from '../../components/rental/RentalLoader';
+import { StartPickupButton } from '../../components/rental/StartPickupButton';
 import { IconButton, MessageView, Row, Sheet } from '../../components/ui';
 import { joinLabels } from '../../domain/format';
 import type { RentalRecord } from '../../domain/types';
@@ -33,7 +34,11 @@ function CompareView({ record }: { record: RentalRecord }) {
           icon="git-compare-outline"
           title="Nothing to compare yet"
           message="Take the pickup photos first. At return, each one is paired with the same view."
-        />
+        >
+          {record.stages.pickup.status === 'notStarted' && (
+            <StartPickupButton rentalId={record.rental.id} />
+          )}
+        </MessageView>
       </Screen>
     );
   }

@@ -1,5 +1,6 @@
 import { Header, Screen, useDisplayLayout } from '../../components/layout';
 import { RentalLoader } from '../../components/rental/RentalLoader';
+import { StartPickupButton } from '../../components/rental/StartPickupButton';
 import { MessageView } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { RentalOverview } from './components/RentalOverview';
@@ -20,7 +21,9 @@ export function TimelineScreen({ route }: ScreenProps<'Timeline'>) {
               icon="time-outline"
               title="Nothing has happened yet"
               message="Take the first pickup photo to start the timeline. Pickup, return and exports are recorded here."
-            />
+            >
+              <StartPickupButton rentalId={record.rental.id} />
+            </MessageView>
           )}
           {groupEventsByDay(record.events).map((day, index) => (
             <TimelineDay key={index} day={day} />

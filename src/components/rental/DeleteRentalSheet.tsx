@@ -6,7 +6,7 @@ import { isDeleted } from '../../domain/rentalRecord';
 import { isPaperworkSlot } from '../../domain/slots';
 import type { RentalRecord } from '../../domain/types';
 import { useDeleteRentalMutation } from '../../redux/endpoints/rentals';
-import { ConfirmSheet, Notice } from '../ui';
+import { ConfirmSheet, Notice, Text } from '../ui';
 
 interface DeleteRentalSheetProps {
   record: RentalRecord;
@@ -51,11 +51,11 @@ export function DeleteRentalSheet({ record, onClose }: DeleteRentalSheetProps) {
       onConfirm={confirmDeletion}
       onClose={onClose}
     >
-      <Notice tone="info" message={describePackageHistory(record)} />
       {onlyCopyWarning && <Notice tone="warning" message={onlyCopyWarning} />}
-      {rental.unlockedBy === 'pack' && (
-        <Notice tone="neutral" message="The credit that unlocked it is not refunded." />
-      )}
+      <Text variant="secondary" color="textSecondary">
+        {describePackageHistory(record)}
+        {rental.unlockedBy === 'pack' && ' The credit that unlocked this rental is not refunded.'}
+      </Text>
     </ConfirmSheet>
   );
 }

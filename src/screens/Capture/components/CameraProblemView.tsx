@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  message: { maxWidth: sizes.maxDialogWidth, paddingBottom: spacing.xs },
+  message: { maxWidth: sizes.maxDialogWidth, paddingBottom: spacing.md },
 });

@@ -1,9 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { Icon, Row, Touchable } from '../../../components/ui';
-import { createThemedStyles, radii, sizes, spacing } from '../../../design-system';
+import { Icon, Stack, Touchable } from '../../../components/ui';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../../design-system';
 import { describeShot, describeShotStatus } from '../../../domain/captureLabels';
 import { getLap, getShotSequence, isAddedDamage } from '../../../domain/captureLap';
 import { getShotId, getShotStatus, isSameShot, type Shot } from '../../../domain/captureShots';
@@ -13,6 +14,7 @@ import { CameraText } from './CameraText';
 import { STATUS_ICONS } from './statusIcons';
 
 const CHIP_HEIGHT = 36;
+const FADE_WIDTH = spacing.lg;
 /** Leaves the end of the previous chip in view. */
 const CURRENT_CHIP_INSET = 64;
 /** Spans a usual lap. One with hundreds of damage marks would slow every shot. */
@@ -44,7 +46,7 @@ export function ShotStrip({ capture, hasChecklistButton }: ShotStripProps) {
   }, [currentChipX, isMotionReduced]);
 
   return (
-    <Row style={styles.strip}>
+    <View style={[styles.strip, hasChecklistButton && styles.stripWithButton]}>
       {hasChecklistButton && (
         <Touchable
           aria-label="Checklist"
@@ -56,27 +58,44 @@ export function ShotStrip({ capture, hasChecklistButton }: ShotStripProps) {
           </View>
         </Touchable>
       )}
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        {nearbyShots.map((shot) =>
-          isSameShot(shot, currentShot) ? (
-            // Its own key mounts it anew, so it reports its position on becoming current.
-            <View
-              key={`current-${getShotId(shot)}`}
-              onLayout={({ nativeEvent }) => setCurrentChipX(nativeEvent.layout.x)}
-            >
-              <ShotChip capture={capture} shot={shot} isCurrent />
-            </View>
-          ) : (
-            <ShotChip key={getShotId(shot)} capture={capture} shot={shot} />
-          ),
-        )}
-      </ScrollView>
-    </Row>
+      <Stack isFlexible>
+        <ScrollView
+          ref={scrollRef}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          {nearbyShots.map((shot) =>
+            isSameShot(shot, currentShot) ? (
+              // Its own key mounts it anew, so it reports its position on becoming current.
+              <View
+                key={`current-${getShotId(shot)}`}
+                onLayout={({ nativeEvent }) => setCurrentChipX(nativeEvent.layout.x)}
+              >
+                <ShotChip capture={capture} shot={shot} isCurrent />
+              </View>
+            ) : (
+              <ShotChip key={getShotId(shot)} capture={capture} shot={shot} />
+            ),
+          )}
+        </ScrollView>
+        <LeadingFade />
+      </Stack>
+    </View>
+  );
+}
+
+/** Fades out the chip that scrolling cuts at the strip's left edge. */
+function LeadingFade() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <LinearGradient
+      colors={[colors.black, 'transparent']}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 0 }}
+      style={styles.fade}
+    />
   );
 }
 
@@ -107,8 +126,17 @@ function ShotChip(props: { capture: Capture; shot: Shot; isCurrent?: boolean }) 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { paddingLeft: spacing.md },
-  chips: { gap: spacing.sm, paddingRight: spacing.md },
+  strip: { flexDirection: 'row' },
+  stripWithButton: { paddingLeft: spacing.md },
+  chips: { gap: spacing.sm, paddingLeft: FADE_WIDTH, paddingRight: spacing.md },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: FADE_WIDTH,
+    pointerEvents: 'none',
+  },
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: CHIP_HEIGHT,

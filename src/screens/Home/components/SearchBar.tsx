@@ -12,7 +12,7 @@ export function SearchBar({ text, onChange }: { text: string; onChange(text: str
       <Icon name="search" color="textSecondary" />
       <TextInput
         aria-label="Search rentals"
-        placeholder="Car, plate, company or agreement"
+        placeholder="Car, plate or company"
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={colorScheme}
         autoCapitalize="none"

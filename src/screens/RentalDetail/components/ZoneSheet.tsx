@@ -17,7 +17,7 @@ export function ZoneSheet({ detail, zone }: { detail: RentalDetail; zone: ZoneKe
   const destinationText =
     record.stages[stageKind].status === 'finished'
       ? 'A photo taken now is shown as added today.'
-      : `A photo taken now becomes part of ${stageKind}.`;
+      : `A photo taken now is added to the ${stageKind} photos.`;
 
   return (
     <Sheet
@@ -39,7 +39,7 @@ export function ZoneSheet({ detail, zone }: { detail: RentalDetail; zone: ZoneKe
           {getPhotoSet(record, mark.photoSetId).stageKind === 'pickup' && (
             <ToggleRow
               title="Listed on the check-out sheet"
-              subtitle={`The company recorded damage ${mark.number} too`}
+              subtitle={`The company’s own sheet shows damage ${mark.number}`}
               isOn={mark.isListedOnCheckOutSheet}
               onChange={(isListed) =>
                 setDamageMarkListed({ rentalId: mark.rentalId, damageMarkId: mark.id, isListed })

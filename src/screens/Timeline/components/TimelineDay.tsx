@@ -11,7 +11,12 @@ import {
   Text,
 } from '../../../components/ui';
 import type { Tone } from '../../../design-system';
-import { formatCalendarDate, formatInstant, formatUtcOffset } from '../../../domain/format';
+import {
+  formatCalendarDate,
+  formatInstant,
+  formatUtcOffset,
+  joinLabels,
+} from '../../../domain/format';
 import { TIMELINE_EVENT_LABELS } from '../../../domain/labels';
 import type { TimelineEvent, TimelineEventType } from '../../../domain/types';
 import type { EventDay } from '../groupEventsByDay';
@@ -60,9 +65,8 @@ function EventRow({ event, isLast }: { event: TimelineEvent; isLast: boolean }) 
       <Stack isFlexible style={[styles.text, !isLast && styles.textBeforeNext]}>
         <Text variant="bodyStrong">{TIMELINE_EVENT_LABELS[event.type]}</Text>
         <Text variant="secondary" color="textSecondary">
-          {`${time} (${formatUtcOffset(event.utcOffsetMinutes)})`}
+          {joinLabels(`${time} (${formatUtcOffset(event.utcOffsetMinutes)})`, event.detail)}
         </Text>
-        {event.detail ? <Text variant="secondary">{event.detail}</Text> : null}
       </Stack>
     </Row>
   );

@@ -11,6 +11,9 @@ const LAYERS = [
   ['domain', 'platform'],
 ];
 
+/** The layers that run unchanged on Node. */
+const SERVICE_FILES = ['src/{services,report,evidence,database,domain}/**/*.ts'];
+
 const toSourcePaths = (names) => names.map((name) => `./src/${name}`);
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
@@ -30,6 +33,15 @@ module.exports = [
       'no-nested-ternary': 'error',
       'no-void': ['error', { allowAsStatement: true }],
       'react-native/no-inline-styles': 'error',
+      'import/no-duplicates': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', 'sibling'],
+          named: true,
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'import/no-restricted-paths': [
         'error',
         {
@@ -47,19 +59,47 @@ module.exports = [
   },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-import-type-side-effects': 'error',
+    },
   },
   {
     files: ['src/**'],
     rules: { 'no-console': 'error' },
   },
   {
-    files: ['src/{services,report,evidence,database,domain}/**'],
+    files: ['src/screens/**'],
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(@?react|expo)' }] },
+        {
+          patterns: [
+            {
+              regex: '/(components/(ui|layout|export)|design-system)/',
+              message: 'Import from the index of this directory.',
+            },
+          ],
+        },
       ],
+    },
+  },
+  {
+    files: SERVICE_FILES,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [{ regex: '^(@?react|expo)' }] }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+    },
+  },
+  {
+    files: ['test/**'],
+    rules: {
+      'jest/consistent-test-it': ['error', { fn: 'test', withinDescribe: 'test' }],
+      'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'fc.assert'] }],
+      'jest/no-conditional-expect': 'error',
     },
   },
 ];

@@ -3,8 +3,8 @@ import 'expo-modules-core';
 
 import { registerRootComponent } from 'expo';
 
-import { PreviewApp } from './browser/PreviewApp';
 import { hasSimulatedDisplay } from './browser/launchOptions';
+import { PreviewApp } from './browser/PreviewApp';
 import { Shell } from './shell/Shell';
 
 const isPhoneViewport = window.matchMedia('(max-width: 600px), (max-height: 500px)').matches;

@@ -1,7 +1,7 @@
-import { type Browser, chromium } from '@playwright/test';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { type Browser, chromium } from '@playwright/test';
 import pLimit from 'p-limit';
 
 import { SCENES } from '../e2e/scenes';

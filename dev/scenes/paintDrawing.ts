@@ -2,11 +2,11 @@ import type { Drawing, DrawingPart, PartRole } from '../../src/components/vehicl
 import type { Lighting } from './lighting';
 import { DETAIL_COLORS, type Shading } from './shading/shading';
 import {
-  fillSoftPath,
   applyMask,
   createElement,
   defineGradient,
   fillPath,
+  fillSoftPath,
   strokePath,
 } from './svg';
 

@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
 import { isDeepStrictEqual } from 'node:util';
+import type { Page } from '@playwright/test';
 
 export interface Box {
   left: number;

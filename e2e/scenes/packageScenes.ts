@@ -1,8 +1,8 @@
-import { unzipSync, zipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
+import { unzipSync, zipSync } from 'fflate';
 
 import type { Preview } from '../support/Preview';
-import { type Scene } from './scene';
+import type { Scene } from './scene';
 import { pressButtons, RETURNED_RENTAL } from './steps';
 
 const EXPORT_TIMEOUT_MS = 120_000;

@@ -1,4 +1,4 @@
-import { type Scene } from './scene';
+import type { Scene } from './scene';
 import { chooseOption, pressButtons } from './steps';
 
 export const PURCHASE_SCENES: Scene[] = [

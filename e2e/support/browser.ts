@@ -1,6 +1,6 @@
-import type { LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
 
 export const PREVIEW_URL = `http://localhost:${process.env.PORT ?? 8081}`;
 

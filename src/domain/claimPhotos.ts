@@ -1,6 +1,6 @@
 import type { SlotKey } from './slots';
 import type { Photo, RentalRecord } from './types';
-import { ZONES, type ZoneKey } from './zones';
+import { type ZoneKey, ZONES } from './zones';
 
 /**
  * Every photo that shows `zone`, from all photo sets and including deleted ones: damage photos of

@@ -1,5 +1,5 @@
 import type { Size } from './photoGeometry';
-import { transformPath, type Point } from './vehiclePaths';
+import { type Point, transformPath } from './vehiclePaths';
 import { SIDE_VIEW } from './vehicleSideView';
 import { TOP_VIEW } from './vehicleTopView';
 

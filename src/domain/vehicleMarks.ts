@@ -3,9 +3,9 @@ import { DIAGRAM_SIZE } from './vehicleDiagram';
 import {
   createCirclePath,
   createRoundedRectanglePath,
-  transformPath,
   type Point,
   type Rectangle,
+  transformPath,
 } from './vehiclePaths';
 import { ZONE_SHAPES } from './vehicleZoneShapes';
 import { ZONE_KEYS, type ZoneKey } from './zones';

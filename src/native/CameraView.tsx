@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from
 import { StyleSheet } from 'react-native';
 import {
   Camera,
+  type CameraDevice,
+  type CameraRef,
   CommonResolutions,
   useCameraDevice,
   usePhotoOutput,
-  type CameraDevice,
-  type CameraRef,
 } from 'react-native-vision-camera';
 
 import type { CameraState, CameraViewProps } from '../platform/views';

@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
+  type ReservedRegion,
   ReservedRegionsProvider,
   useReservedRegions,
-  type ReservedRegion,
 } from 'react-native-reserved-regions';
 import {
   initialWindowMetrics,

@@ -1,7 +1,7 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { DatabaseConnection, SqlValue } from '../platform/database';
-import { EVIDENCE_DIRECTORY, createDirectoryExcludedFromBackup } from './directories';
+import { createDirectoryExcludedFromBackup, EVIDENCE_DIRECTORY } from './directories';
 import { toFileUri } from './fileUri';
 import { translateStorageErrors } from './storageErrors';
 

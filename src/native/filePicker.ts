@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchImageLibrary, type ImageLibraryOptions } from 'react-native-image-picker';
+import { type ImageLibraryOptions, launchImageLibrary } from 'react-native-image-picker';
 
 import type { FilePicker } from '../platform/device';
 import { toFilePath } from './fileUri';

@@ -1,5 +1,5 @@
 import * as FileSystem from '@dr.pogodin/react-native-fs';
-import { File, FileMode, type FileHandle } from 'expo-file-system';
+import { File, type FileHandle, FileMode } from 'expo-file-system';
 
 import { flushPath } from '../../modules/file-flush';
 import type { FileStorage } from '../platform/files';

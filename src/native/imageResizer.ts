@@ -1,4 +1,4 @@
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import type { ImageResizer, ResizeOptions } from '../platform/files';
 import { fileStorage } from './fileStorage';

@@ -2,7 +2,7 @@ import { exists, readFile, writeFile } from '@dr.pogodin/react-native-fs';
 import { nanoid } from 'nanoid';
 import pLimit from 'p-limit';
 
-import { INSTALLATION_DIRECTORY, createDirectoryExcludedFromBackup } from './directories';
+import { createDirectoryExcludedFromBackup, INSTALLATION_DIRECTORY } from './directories';
 import { fileStorage } from './fileStorage';
 
 const ID_PATH = `${INSTALLATION_DIRECTORY}/id`;

@@ -2,10 +2,10 @@ import { Platform } from 'react-native';
 import {
   checkMultiple,
   openSettings,
-  PERMISSIONS,
-  requestMultiple,
   type Permission,
+  PERMISSIONS,
   type PermissionStatus as SystemStatus,
+  requestMultiple,
 } from 'react-native-permissions';
 
 import type { PermissionName, Permissions, PermissionStatus } from '../platform/device';

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 import { type Failure, toFailure } from '../domain/errors/AppError';
 import type { ServicePlatform } from '../platform/ServicePlatform';
+import type { ServiceContext } from '../services/context';
 import { openServices } from '../services/openServices';
 import { startPurchaseDelivery } from '../services/purchases/startPurchaseDelivery';
 import { startTimestampRetries } from '../services/timestamps/startTimestampRetries';
 import { api, ENTITLEMENT_TAGS, getRentalTags } from './api';
 import { type AppStore, createStore } from './store';
-import type { ServiceContext } from '../services/context';
 
 type LaunchState =
   | { status: 'loading' }

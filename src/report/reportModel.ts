@@ -1,4 +1,4 @@
-import { getDamageMarkDetails, type DamageMarkDetail } from '../domain/damageMarks';
+import { type DamageMarkDetail, getDamageMarkDetails } from '../domain/damageMarks';
 import { DEFAULT_EXPORT_OPTIONS, redactRecord } from '../domain/exportOptions';
 import { describeOmission } from '../domain/labels';
 import { hasCoordinates, type LocatedPhoto, NO_LOCATION } from '../domain/photoLocation';

@@ -12,8 +12,8 @@ import { getSlot, GUIDED_SLOT_KEYS, type SlotGroup } from '../domain/slots';
 import type { Photo, RentalRecord, StageKind } from '../domain/types';
 import { describeMissingLocation, findLocatedPhoto, type ReportModel } from './reportModel';
 import {
-  describeTimestamp,
   describeSignature,
+  describeTimestamp,
   formatCaptureSpan,
   REPORT_LOCALE,
 } from './reportText';

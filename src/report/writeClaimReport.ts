@@ -1,5 +1,5 @@
 import { getClaimPhotos } from '../domain/claimPhotos';
-import { ZONES, type ZoneKey } from '../domain/zones';
+import { type ZoneKey, ZONES } from '../domain/zones';
 import { assembleReport } from './assembleReport';
 import type { ReportContext } from './context';
 import type { Block } from './layout/types';

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
+import { screen } from '@testing-library/react-native';
 
 import { exportPackage } from '../support/exportPackage';
 import { completeStage } from '../support/factories';

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buyProduct } from '../../src/services/purchases/buyProduct';
 import { getEntitlement } from '../../src/services/purchases/getEntitlement';
 import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
+import { createExportFixture } from '../support/createExportFixture';
 import {
   openExport,
   pressControl,
@@ -10,7 +11,6 @@ import {
   waitForShare,
   WATERMARK,
 } from '../support/exportDriver';
-import { createExportFixture } from '../support/createExportFixture';
 
 test('check 8: the full package of a locked rental with 0 credits opens Purchase', async () => {
   const app = await openExport((await createExportFixture({ isUnlocked: false })).services);

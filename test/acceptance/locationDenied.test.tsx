@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { updateSettings } from '../../src/services/settings/updateSettings';
-import { pressControl, readSharedPdf, waitForShare } from '../support/exportDriver';
 import { createTestServices } from '../support/createTestServices';
+import { pressControl, readSharedPdf, waitForShare } from '../support/exportDriver';
 import { createRental } from '../support/factories';
 import { renderApp } from '../support/renderApp';
 

@@ -4,8 +4,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createMapboxImageProvider } from '../../src/evidence/mapboxImageProvider';
 import { createHttpTimestampClient } from '../../src/evidence/timestamp/httpTimestampClient';
-import { waitForShare } from '../support/exportDriver';
 import { createTestServices } from '../support/createTestServices';
+import { waitForShare } from '../support/exportDriver';
 import { renderApp } from '../support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());

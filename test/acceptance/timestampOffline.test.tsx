@@ -26,7 +26,7 @@ async function createOfflinePhoneWithoutEvents() {
   return services;
 }
 
-it('check 7: a timestamp requested offline is pending, and Retry online grants it', async () => {
+test('check 7: a timestamp requested offline is pending, and Retry online grants it', async () => {
   const { app, getTimestamp } = await requestTimestamp(await createOfflinePhoneWithoutEvents());
   expect(await screen.findByText('Timestamp pending')).toBeOnTheScreen();
   expect((await getTimestamp()).status).toBe('pending');
@@ -40,7 +40,7 @@ it('check 7: a timestamp requested offline is pending, and Retry online grants i
   expect(existsSync(`${app.platform.files.evidenceDirectory}/${tokenPath}`)).toBe(true);
 });
 
-it('grants a pending timestamp by itself when the connection returns', async () => {
+test('grants a pending timestamp by itself when the connection returns', async () => {
   const { app } = await requestTimestamp(
     await createTestServices({ conditions: { isOnline: false } }),
   );
@@ -51,7 +51,7 @@ it('grants a pending timestamp by itself when the connection returns', async () 
   expect(await screen.findByText('Timestamped')).toBeOnTheScreen();
 });
 
-it('grants a pending timestamp at the next launch', async () => {
+test('grants a pending timestamp at the next launch', async () => {
   const { app } = await requestTimestamp(await createOfflinePhoneWithoutEvents());
   await screen.findByText('Timestamp pending');
   act(() => app.conditions.update({ isOnline: true }));
@@ -62,7 +62,7 @@ it('grants a pending timestamp at the next launch', async () => {
   expect(await screen.findByText('Timestamped')).toBeOnTheScreen();
 });
 
-it('shows the authority’s refusal and offers a retry', async () => {
+test('shows the authority’s refusal and offers a retry', async () => {
   await requestTimestamp(await createTestServices({ conditions: { authority: 'refuse' } }));
 
   expect(

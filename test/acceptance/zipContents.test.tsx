@@ -1,6 +1,6 @@
-import { openExport, waitForShare } from '../support/exportDriver';
 import { computeSha256 } from '../support/computeSha256';
 import { createTestServices } from '../support/createTestServices';
+import { openExport, waitForShare } from '../support/exportDriver';
 import { buyAndUnlock, readPackage } from '../support/exportPackage';
 import { completeStage, createRental } from '../support/factories';
 

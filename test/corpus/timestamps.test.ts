@@ -61,7 +61,7 @@ const rejected = responses.filter(({ status }) => status !== 'granted');
 const withCertificate = granted.filter(hasEmbeddedCertificate);
 const withoutCertificate = granted.filter((entry) => !withCertificate.includes(entry));
 
-it.each(granted)('reads the imprint, genTime and nonce of $file', (expected) => {
+test.each(granted)('reads the imprint, genTime and nonce of $file', (expected) => {
   const token = parseToken(expected.file);
 
   expect(token).toMatchObject({
@@ -72,15 +72,15 @@ it.each(granted)('reads the imprint, genTime and nonce of $file', (expected) => 
   expect(String(decodeInteger(token.nonce))).toBe(String(parseExpectedNonce(expected.nonce)));
 });
 
-it.each(rejected)('reports the refusal in $file', ({ file, statusDescription }) => {
+test.each(rejected)('reports the refusal in $file', ({ file, statusDescription }) => {
   expect(() => parseToken(file)).toThrow(`refused the request (${statusDescription})`);
 });
 
-it.each(withCertificate)('verifies the signature of $file', ({ file }) => {
+test.each(withCertificate)('verifies the signature of $file', ({ file }) => {
   expect(() => verifyTokenSignature(parseToken(file))).not.toThrow();
 });
 
-it.each(withCertificate)('rejects $file once its signature is altered', ({ file }) => {
+test.each(withCertificate)('rejects $file once its signature is altered', ({ file }) => {
   const token = parseToken(file);
   const signature = new Uint8Array(token.signerInfo.signature.buffer);
   signature[signature.length - 1] += 1;
@@ -88,6 +88,6 @@ it.each(withCertificate)('rejects $file once its signature is altered', ({ file 
   expect(() => verifyTokenSignature(token)).toThrow(/signature is not valid/);
 });
 
-it.each(withoutCertificate)('reports that $file embeds no certificate', ({ file }) => {
+test.each(withoutCertificate)('reports that $file embeds no certificate', ({ file }) => {
   expect(() => verifyTokenSignature(parseToken(file))).toThrow(/signer’s certificate/);
 });

@@ -1,5 +1,5 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { nodeArchiver } from '../../dev/node/nodeArchiver';
 import { listFiles } from '../../dev/node/nodeFileStorage';

@@ -1,7 +1,7 @@
 import { DEFAULT_EXPORT_OPTIONS } from '../../src/domain/exportOptions';
-import { listBackupOmissions, getExportSummary } from '../../src/domain/exportSummary';
+import { getExportSummary, listBackupOmissions } from '../../src/domain/exportSummary';
 import { deletePhoto } from '../../src/services/photos/deletePhoto';
-import { GPS_EXIF, createExportFixture } from '../support/createExportFixture';
+import { createExportFixture, GPS_EXIF } from '../support/createExportFixture';
 import { createJpegFile } from '../support/createJpegFile';
 import { importPhoto, takePhoto } from '../support/factories';
 

@@ -5,9 +5,9 @@ import {
   formatCount,
   formatInstant,
   formatUtcOffset,
+  joinAsList,
   joinLabels,
   toCalendarDate,
-  joinAsList,
 } from '../../src/domain/format';
 
 const LATE_EVENING_UTC = '2026-10-12T23:30:00.000Z';

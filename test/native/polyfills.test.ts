@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { TextDecoder as ExpoTextDecoder } from 'expo/src/winter/TextDecoder';
 
 import { getRentalRecord } from '../../src/services/rentals/getRentalRecord';
+import { createJpegFile } from '../support/createJpegFile';
 import { createTestServices } from '../support/createTestServices';
 import { createRental, takePhoto } from '../support/factories';
-import { createJpegFile } from '../support/createJpegFile';
 import { readPdf } from '../support/readPdf';
 
 const VEHICLE_LABEL = 'Škoda Ελλάδα 汽车';

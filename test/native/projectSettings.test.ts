@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
-import { AndroidConfig, XML } from 'expo/config-plugins';
 import plist from '@expo/plist';
+import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import appConfig from '../../app.json';
 import packageJson from '../../package.json';

@@ -7,7 +7,7 @@ import type { FontName } from '../../src/platform/fonts';
 import type { ReportInput, ReportIo } from '../../src/report/types';
 import { writeClaimReport } from '../../src/report/writeClaimReport';
 import { writeReport } from '../../src/report/writeReport';
-import { readPdf, type PdfContent, type TextBox } from '../support/readPdf';
+import { type PdfContent, readPdf, type TextBox } from '../support/readPdf';
 
 type Options = Partial<ReportInput> & { zone?: ZoneKey; io?: Partial<ReportIo> };
 

@@ -19,14 +19,14 @@ function runScript(...args) {
   return spawnSync(process.execPath, nodeArguments, { encoding: 'utf8' });
 }
 
-it('exits 0 and names the signer for an intact package', async () => {
+test('exits 0 and names the signer for an intact package', async () => {
   const { status, stdout } = runScript(await writeZip(sample.entries));
 
   expect(stdout).toContain('signed by "Development Timestamp Authority');
   expect(status).toBe(0);
 });
 
-it('exits 1 and names each failing file', async () => {
+test('exits 1 and names each failing file', async () => {
   const photoPath = sample.manifest.photos[0].file;
   const damaged = omitEntry(alterLastByte(sample.entries, photoPath), 'report.pdf');
 
@@ -36,13 +36,13 @@ it('exits 1 and names each failing file', async () => {
   expect(status).toBe(1);
 });
 
-it('exits 1 with the cause for a foreign ZIP', async () => {
+test('exits 1 with the cause for a foreign ZIP', async () => {
   const { status, stdout } = runScript(await writeZip({ 'holiday.jpg': toBytes('photo') }));
 
   expect(stdout).toContain('not a Scuffproof package');
   expect(status).toBe(1);
 });
 
-it('exits 2 with the usage when no ZIP is given', () => {
+test('exits 2 with the usage when no ZIP is given', () => {
   expect(runScript()).toMatchObject({ status: 2, stderr: expect.stringContaining('Usage') });
 });

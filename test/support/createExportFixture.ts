@@ -3,9 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { DEFAULT_EXPORT_OPTIONS } from '../../src/domain/exportOptions';
 import { getExportPaths } from '../../src/services/exports/exportFiles';
 import { exportRental } from '../../src/services/exports/exportRental';
+import { createRentalFixture } from './createRentalFixture';
 import { buyAndUnlock } from './exportPackage';
 import { readPdf } from './readPdf';
-import { createRentalFixture } from './createRentalFixture';
 
 export const GPS_EXIF = {
   IFD3: {

@@ -1,5 +1,5 @@
-import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
+import { unzipSync } from 'fflate';
 
 import { exportFullPackage } from '../../dev/node/exportFullPackage';
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../src/domain/exportOptions';

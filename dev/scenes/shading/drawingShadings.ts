@@ -1,4 +1,5 @@
 import { BOOT } from '../../../src/components/vehicle/drawings/boot';
+import type { Drawing } from '../../../src/components/vehicle/drawings/drawing';
 import { FRONT } from '../../../src/components/vehicle/drawings/front';
 import { FRONT_CORNER } from '../../../src/components/vehicle/drawings/frontCorner';
 import { FRONT_SEATS } from '../../../src/components/vehicle/drawings/frontSeats';
@@ -15,7 +16,6 @@ import { SILL } from '../../../src/components/vehicle/drawings/sill';
 import { UNDER_FRONT_BUMPER } from '../../../src/components/vehicle/drawings/underFrontBumper';
 import { UNDER_REAR_BUMPER } from '../../../src/components/vehicle/drawings/underRearBumper';
 import { WINDSCREEN } from '../../../src/components/vehicle/drawings/windscreen';
-import type { Drawing } from '../../../src/components/vehicle/drawings/drawing';
 import { BOOT_SHADING } from './boot';
 import { FRONT_SHADING } from './front';
 import { FRONT_CORNER_SHADING } from './frontCorner';
@@ -27,13 +27,13 @@ import { REAR_SEATS_SHADING } from './rearSeats';
 import { REAR_WHEEL_SHADING } from './rearWheel';
 import { REAR_WINDOW_SHADING } from './rearWindow';
 import { ROOF_SHADING } from './roof';
+import type { Shading } from './shading';
 import { SIDE_SHADING } from './side';
 import { SIDE_WINDOWS_SHADING } from './sideWindows';
 import { SILL_SHADING } from './sill';
 import { UNDER_FRONT_BUMPER_SHADING } from './underFrontBumper';
 import { UNDER_REAR_BUMPER_SHADING } from './underRearBumper';
 import { WINDSCREEN_SHADING } from './windscreen';
-import type { Shading } from './shading';
 
 /** The shading of each perspective drawing. Flat drawings have none. */
 export const DRAWING_SHADINGS = new Map<Drawing, Shading>([

@@ -2,8 +2,8 @@ import type { Entitlement, ProductId } from '../../domain/types';
 import type { StoreProduct } from '../../platform/billing';
 import { type BuyOutcome, buyProduct } from '../../services/purchases/buyProduct';
 import { getEntitlement } from '../../services/purchases/getEntitlement';
-import { restoreLifetime, type RestoreOutcome } from '../../services/purchases/restoreLifetime';
 import { listProducts } from '../../services/purchases/listProducts';
+import { restoreLifetime, type RestoreOutcome } from '../../services/purchases/restoreLifetime';
 import { unlockRental } from '../../services/purchases/unlockRental';
 import { api, callService, ENTITLEMENT_TAGS } from '../api';
 

@@ -1,7 +1,7 @@
 import { create as openFont, type Font, type Glyph } from 'fontkit';
 
 import { isSimpleText } from '../text/characters';
-import { shapeGlyphs, type ShapedGlyph } from '../text/shapeGlyphs';
+import { type ShapedGlyph, shapeGlyphs } from '../text/shapeGlyphs';
 import type { PdfFont, TextRun } from '../text/types';
 import { embedFontSubset, type EncodedGlyph } from './fontSubset';
 import { formatCode, formatOperand, GLYPH_UNITS_PER_EM } from './syntax';

@@ -2,7 +2,7 @@ import { STAGE_LABELS } from '../../domain/labels';
 import { getSlotPairs, type SlotPair } from '../../domain/photoPairs';
 import { getSlot } from '../../domain/slots';
 import { STAGE_KINDS } from '../../domain/types';
-import { ZONES, type ZoneKey } from '../../domain/zones';
+import { type ZoneKey, ZONES } from '../../domain/zones';
 import type { ReportContext } from '../context';
 import { createText } from '../layout/textBoxes';
 import type { Block } from '../layout/types';

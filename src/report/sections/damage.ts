@@ -5,7 +5,7 @@ import { getMarkAnchor, type ReportContext } from '../context';
 import { joinBoxes } from '../layout/boxes';
 import { createText } from '../layout/textBoxes';
 import type { Block } from '../layout/types';
-import { createContinuationHeader, createTag, toRowTitle, type Section } from '../parts/headings';
+import { createContinuationHeader, createTag, type Section, toRowTitle } from '../parts/headings';
 import { createLargePhoto } from '../parts/largePhoto';
 import { createMarkBadge } from '../parts/markBadge';
 import { createPhotoRow } from '../parts/photoRow';

@@ -6,10 +6,10 @@ import { getHashAnchor, getPhotoAnchor, type ReportContext } from '../context';
 import { createPanel, placeBoxes, stackBoxes } from '../layout/boxes';
 import { createPageReference, createText } from '../layout/textBoxes';
 import type { Block, Box } from '../layout/types';
-import { createContinuationHeader, toRowTitle, type Section } from '../parts/headings';
+import { createContinuationHeader, type Section, toRowTitle } from '../parts/headings';
 import { createDetailedCell, createTableRow, createTextCell } from '../parts/table';
 import { describeAbsence } from '../reportModel';
-import { describeFinish, describeTimestamp, describeSignature } from '../reportText';
+import { describeFinish, describeSignature, describeTimestamp } from '../reportText';
 import type { TextStyle } from '../text/types';
 import { COLORS, CONTENT_WIDTH, TEXT_STYLES } from '../theme';
 

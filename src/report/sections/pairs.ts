@@ -1,7 +1,7 @@
 import { STAGE_LABELS } from '../../domain/labels';
 import { getSlotPairs, type SlotPair } from '../../domain/photoPairs';
 import { getSlot, getSlotGroupLabel, type SlotGroup } from '../../domain/slots';
-import { STAGE_KINDS, type PowerType } from '../../domain/types';
+import { type PowerType, STAGE_KINDS } from '../../domain/types';
 import type { ReportContext } from '../context';
 import type { Block } from '../layout/types';
 import { createRowTitle, type Section } from '../parts/headings';

@@ -1,12 +1,12 @@
+import { useState } from 'react';
 import { Header, Screen } from '../../components/layout';
-import { Card, Divider, LinkRow, SectionTitle, Text } from '../../components/ui';
 import { usePlatform } from '../../components/PlatformContext';
+import { Card, Divider, LinkRow, SectionTitle, Text } from '../../components/ui';
 import { DISCLAIMER } from '../../domain/labels';
 import type { ScreenProps } from '../../navigation/routes';
 import { EvidenceSection } from './components/EvidenceSection';
-import { PreferenceSection } from './components/PreferenceSection';
 import { ExportRentalSheet } from './components/ExportRentalSheet';
-import { useState } from 'react';
+import { PreferenceSection } from './components/PreferenceSection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { appVersion } = usePlatform();

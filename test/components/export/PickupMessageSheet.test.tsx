@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { waitForShare } from '../../support/exportDriver';
 import { createTestServices } from '../../support/createTestServices';
+import { waitForShare } from '../../support/exportDriver';
 import { createRental, takePhoto } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
 

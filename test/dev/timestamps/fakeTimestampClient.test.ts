@@ -10,7 +10,7 @@ function requestTimestamp(behavior, now = '2026-03-14T09:30:00.000Z') {
   return client.requestTimestamp(MANIFEST_HASH);
 }
 
-it.each(['1999-01-01T00:00:00.000Z', '2026-03-14T09:30:00.000Z', '2099-12-31T23:59:59.000Z'])(
+test.each(['1999-01-01T00:00:00.000Z', '2026-03-14T09:30:00.000Z', '2099-12-31T23:59:59.000Z'])(
   'grants a token that OpenSSL accepts at %s',
   async (now) => {
     const { response } = await requestTimestamp('grant', now);
@@ -26,19 +26,19 @@ it.each(['1999-01-01T00:00:00.000Z', '2026-03-14T09:30:00.000Z', '2099-12-31T23:
   },
 );
 
-it('signs the time of the given clock', async () => {
+test('signs the time of the given clock', async () => {
   const { response } = await requestTimestamp('grant', '2026-03-14T09:30:00.000Z');
 
   expect(readGenTime(response)).toBe('2026-03-14T09:30:00.000Z');
 });
 
-it('fails when set to refuse', async () => {
+test('fails when set to refuse', async () => {
   expect(await requestTimestamp('refuse')).toEqual({
     outcome: 'failed',
     message: expect.stringContaining('refused'),
   });
 });
 
-it('is unreachable when set to stay silent', async () => {
+test('is unreachable when set to stay silent', async () => {
   expect(await requestTimestamp('silent')).toEqual({ outcome: 'unreachable' });
 });

@@ -1,5 +1,5 @@
-import fc from 'fast-check';
 import { readdirSync } from 'node:fs';
+import fc from 'fast-check';
 
 import { deletePhoto } from '../../../src/services/photos/deletePhoto';
 import { discardTemporaryPhoto } from '../../../src/services/photos/discardTemporaryPhoto';

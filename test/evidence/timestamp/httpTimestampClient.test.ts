@@ -46,14 +46,14 @@ async function requestTimestamp(createReply) {
 afterEach(stopServer);
 
 describe('the request', () => {
-  it('is posted as application/timestamp-query', async () => {
+  test('is posted as application/timestamp-query', async () => {
     const { request } = await requestTimestamp(authority.reply);
 
     expect(request.method).toBe('POST');
     expect(request.headers['content-type']).toBe('application/timestamp-query');
   });
 
-  it('holds only the version, the hash, a nonce and certReq', async () => {
+  test('holds only the version, the hash, a nonce and certReq', async () => {
     const { request } = await requestTimestamp(authority.reply);
 
     const { stdout } = runOpenssl(['asn1parse', '-inform', 'DER', '-in', 'query'], {
@@ -72,7 +72,7 @@ describe('the request', () => {
     ]);
   });
 
-  it('has a new nonce each time', async () => {
+  test('has a new nonce each time', async () => {
     const { url, requests } = await startServer((query, response) => response.end());
     const client = createHttpTimestampClient(url);
 
@@ -84,7 +84,7 @@ describe('the request', () => {
 });
 
 describe('a valid reply', () => {
-  it('is granted with the bytes that the authority sent', async () => {
+  test('is granted with the bytes that the authority sent', async () => {
     let reply;
 
     const { result } = await requestTimestamp((query) => (reply = authority.reply(query)));
@@ -93,7 +93,7 @@ describe('a valid reply', () => {
     expect(Buffer.from(result.response)).toEqual(reply);
   });
 
-  it('reports the genTime that OpenSSL reads', async () => {
+  test('reports the genTime that OpenSSL reads', async () => {
     const { result } = await requestTimestamp(authority.reply);
 
     expect(result.genTime).toBe(readGenTime(result.response));
@@ -103,7 +103,7 @@ describe('a valid reply', () => {
 describe('a bad reply', () => {
   const hashBytes = Buffer.from(MANIFEST_HASH, 'hex');
 
-  it.each([
+  test.each([
     ['is HTML', () => '<!doctype html><title>Sign in to Wi-Fi</title>', /not a readable/],
     ['is empty', () => '', /not a readable/],
     ['is truncated', (query) => authority.reply(query).subarray(0, 500), /not a readable/],
@@ -130,7 +130,7 @@ describe('a bad reply', () => {
     expect(result).toEqual({ outcome: 'failed', message: expect.stringMatching(expectedMessage) });
   });
 
-  it('fails with the authority’s own words when it is a rejection', async () => {
+  test('fails with the authority’s own words when it is a rejection', async () => {
     const sha512Authority = createOpensslAuthority({ keyType: 'p256', acceptedDigest: 'sha512' });
 
     const { result } = await requestTimestamp(sha512Authority.reply);
@@ -138,7 +138,7 @@ describe('a bad reply', () => {
     expect(result.message).toMatch(/refused.*Message digest algorithm is not supported/);
   });
 
-  it('fails with the status when it is an HTTP error', async () => {
+  test('fails with the status when it is an HTTP error', async () => {
     const { url } = await startServer((query, response) => response.writeHead(429).end());
 
     const result = await createHttpTimestampClient(url).requestTimestamp(MANIFEST_HASH);
@@ -146,7 +146,7 @@ describe('a bad reply', () => {
     expect(result).toEqual({ outcome: 'failed', message: expect.stringContaining('HTTP 429') });
   });
 
-  it('fails at the size limit without waiting for the body to end', async () => {
+  test('fails at the size limit without waiting for the body to end', async () => {
     const { url } = await startServer((query, response) => response.write(Buffer.alloc(2_000_000)));
 
     const result = await createHttpTimestampClient(url).requestTimestamp(MANIFEST_HASH);
@@ -156,7 +156,7 @@ describe('a bad reply', () => {
 });
 
 describe('the authority is unreachable', () => {
-  it('when the connection is reset', async () => {
+  test('when the connection is reset', async () => {
     const { url } = await startServer((query, response) => response.destroy());
 
     const result = await createHttpTimestampClient(url).requestTimestamp(MANIFEST_HASH);
@@ -164,7 +164,7 @@ describe('the authority is unreachable', () => {
     expect(result).toEqual({ outcome: 'unreachable' });
   });
 
-  it.each([
+  test.each([
     ['no headers arrive', () => {}],
     ['the body stalls', (query, response) => response.write('0')],
   ])('when %s before the timeout', async (_, respond) => {

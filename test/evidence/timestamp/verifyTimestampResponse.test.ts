@@ -30,28 +30,28 @@ describe.each([
 ])('a token signed with $keyType and $signerDigest', (options) => {
   const signedResponse = createOpensslAuthority(options).reply(query);
 
-  it('gives its genTime and its signer', () => {
+  test('gives its genTime and its signer', () => {
     expect(verifyTimestampResponse(signedResponse, { manifestHash })).toEqual({
       genTime: readGenTime(signedResponse),
       signerName: 'Example Authority, Example Ltd',
     });
   });
 
-  it('is rejected once its signature is altered', () => {
+  test('is rejected once its signature is altered', () => {
     expect(() =>
       verifyTimestampResponse(corruptSignature(signedResponse), { manifestHash }),
     ).toThrow(/signature is not valid/);
   });
 });
 
-it('rejects a token whose genTime was edited', () => {
+test('rejects a token whose genTime was edited', () => {
   const encodedGenTime = readGenTime(response).replace(/[-T:]|\.000/g, '');
   const backdated = replaceBytes(response, encodedGenTime, '2001');
 
   expect(() => verifyTimestampResponse(backdated, { manifestHash })).toThrow(/not valid/);
 });
 
-it('rejects a token whose imprint was edited to match', () => {
+test('rejects a token whose imprint was edited to match', () => {
   const otherHash = 'cd'.repeat(32);
   const edited = replaceBytes(
     response,
@@ -62,13 +62,13 @@ it('rejects a token whose imprint was edited to match', () => {
   expect(() => verifyTimestampResponse(edited, { manifestHash: otherHash })).toThrow(/not valid/);
 });
 
-it('rejects a token whose certificate was edited', () => {
+test('rejects a token whose certificate was edited', () => {
   const renamed = replaceBytes(response, 'Example Authority', 'Another');
 
   expect(() => verifyTimestampResponse(renamed, { manifestHash })).toThrow(/signer’s certificate/);
 });
 
-it('rejects a token that embeds no certificate', () => {
+test('rejects a token that embeds no certificate', () => {
   const withoutCertificate = authority.reply(createOpensslQuery(manifestHash, []));
 
   expect(() => verifyTimestampResponse(withoutCertificate, { manifestHash })).toThrow(
@@ -76,7 +76,7 @@ it('rejects a token that embeds no certificate', () => {
   );
 });
 
-it('rejects a token signed with SHA-1 as unsupported', () => {
+test('rejects a token signed with SHA-1 as unsupported', () => {
   const sha1Response = createOpensslAuthority({ keyType: 'p256', signerDigest: 'sha1' }).reply(
     query,
   );
@@ -84,7 +84,7 @@ it('rejects a token signed with SHA-1 as unsupported', () => {
   expect(() => verifyTimestampResponse(sha1Response, { manifestHash })).toThrow(/can’t check/);
 });
 
-it('throws a TimestampError for any truncation', () => {
+test('throws a TimestampError for any truncation', () => {
   fc.assert(
     fc.property(fc.nat(response.length - 1), (length) => {
       expect(() => verifyTimestampResponse(response.subarray(0, length), { manifestHash })).toThrow(

@@ -2,15 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { createJpegFile } from '../../support/createJpegFile';
-import { createRentalFixture } from '../../support/createRentalFixture';
 import {
+  expectCameraProps,
   findHeading,
   openCapture,
   setAppState,
-  expectCameraProps,
   waitForShutter,
 } from '../../support/captureDriver';
+import { createJpegFile } from '../../support/createJpegFile';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 async function openCaptureWith(conditions, options?) {
   const fixture = await createRentalFixture();

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createRentalFixture } from '../../support/createRentalFixture';
 import { findHeading, openCapture } from '../../support/captureDriver';
+import { createRentalFixture } from '../../support/createRentalFixture';
 import { openRentalDetail } from '../../support/openRental';
 
 async function photographBonnetDamage(app) {

@@ -2,13 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { GUIDED_SLOT_KEYS } from '../../../src/domain/slots';
-import { createRentalFixture } from '../../support/createRentalFixture';
 import {
   createRentalAtLastShot,
   findHeading,
   openCapture,
   waitForShutter,
 } from '../../support/captureDriver';
+import { createRentalFixture } from '../../support/createRentalFixture';
 import { openRentalDetail } from '../../support/openRental';
 
 test('one tap saves the shot and moves to the next', async () => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { updateSettings } from '../../../src/services/settings/updateSettings';
-import { createRentalFixture } from '../../support/createRentalFixture';
 import { findHeading, openCapture } from '../../support/captureDriver';
+import { createRentalFixture } from '../../support/createRentalFixture';
 
 async function takeAndReadPhoto(app) {
   await app.pressButton('Take photo');

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import {
+  createRentalAtLastShot,
+  expectCameraProps,
+  findHeading,
+  openCapture,
+  waitForShutter,
+} from '../../support/captureDriver';
 import { createJpegFile } from '../../support/createJpegFile';
 import { createRentalFixture } from '../../support/createRentalFixture';
 import { darken, defocus, degradePhoto } from '../../support/degradePhoto';
-import {
-  createRentalAtLastShot,
-  findHeading,
-  openCapture,
-  expectCameraProps,
-  waitForShutter,
-} from '../../support/captureDriver';
 
 async function takeDegradedPhoto(app, degradation) {
   app.camera.queueFile(await degradePhoto(await createJpegFile(), degradation));

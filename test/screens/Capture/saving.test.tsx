@@ -2,10 +2,10 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { findHeading, openCapture, waitForShutter } from '../../support/captureDriver';
+import { computeSha256 } from '../../support/computeSha256';
 import { createJpegFile } from '../../support/createJpegFile';
 import { createRentalFixture } from '../../support/createRentalFixture';
-import { computeSha256 } from '../../support/computeSha256';
-import { findHeading, openCapture, waitForShutter } from '../../support/captureDriver';
 
 describe('a failed write', () => {
   async function failFirstSave(fault = { storage: 'full' }) {

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createExportFixture } from '../../support/createExportFixture';
-import { renderApp } from '../../support/renderApp';
 import { readSharedPdf, waitForShare } from '../../support/exportDriver';
+import { renderApp } from '../../support/renderApp';
 
 async function chooseZone(app, name) {
   await app.user.press(await screen.findByText('List'));

@@ -4,13 +4,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getRentalRecord } from '../../../src/services/rentals/getRentalRecord';
 import { updateSettings } from '../../../src/services/settings/updateSettings';
-import { GPS_EXIF, createExportFixture } from '../../support/createExportFixture';
+import { createExportFixture, GPS_EXIF } from '../../support/createExportFixture';
 import { createJpegFile } from '../../support/createJpegFile';
 import { createTestServices } from '../../support/createTestServices';
+import { openExport, pressControl, waitForShare } from '../../support/exportDriver';
 import { readPackage } from '../../support/exportPackage';
 import { createRental, importPhoto, takePhoto } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
-import { openExport, pressControl, waitForShare } from '../../support/exportDriver';
 
 const getMimeTypes = ({ files }) => files.map(({ mimeType }) => mimeType);
 

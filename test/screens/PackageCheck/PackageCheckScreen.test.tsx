@@ -4,13 +4,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { restorePackage } from '../../../src/services/packages/restorePackage';
 import { listRentals } from '../../../src/services/rentals/listRentals';
+import { createTestServices } from '../../support/createTestServices';
 import {
   alterLastByte,
   exportSampleRental,
   toBytes,
   writeZip,
 } from '../../support/packageFixtures';
-import { createTestServices } from '../../support/createTestServices';
 import { renderApp } from '../../support/renderApp';
 
 let sample;
@@ -33,7 +33,7 @@ async function chooseZip(app, entries) {
 
 const queryRestoreButton = () => screen.queryByRole('button', { name: 'Restore this rental' });
 
-it('stays on the introduction when the picker is cancelled', async () => {
+test('stays on the introduction when the picker is cancelled', async () => {
   const app = await openScreen();
 
   await app.pressButton('Choose a ZIP');
@@ -41,7 +41,7 @@ it('stays on the introduction when the picker is cancelled', async () => {
   expect(await screen.findByRole('button', { name: 'Choose a ZIP', busy: false })).toBeEnabled();
 });
 
-it('says that it is checking until the check ends', async () => {
+test('says that it is checking until the check ends', async () => {
   const app = await openScreen();
   let resolveListing;
   const listing = new Promise((resolve) => (resolveListing = resolve));
@@ -54,7 +54,7 @@ it('says that it is checking until the check ends', async () => {
   await screen.findByText('This file can’t be opened');
 });
 
-it('names the signer of a passing package without claiming trust', async () => {
+test('names the signer of a passing package without claiming trust', async () => {
   const app = await openScreen();
 
   await chooseZip(app, sample.entries);
@@ -64,7 +64,7 @@ it('names the signer of a passing package without claiming trust', async () => {
   expect(screen.getByText(/does not check whether it can be trusted/)).toBeOnTheScreen();
 });
 
-it('restores a passing package and opens it, marked as restored', async () => {
+test('restores a passing package and opens it, marked as restored', async () => {
   const app = await openScreen();
   await chooseZip(app, sample.entries);
 
@@ -74,7 +74,7 @@ it('restores a passing package and opens it, marked as restored', async () => {
   expect(await screen.findByText(/^Restored from a package/)).toBeOnTheScreen();
 });
 
-it('names a failing file and offers no restore', async () => {
+test('names a failing file and offers no restore', async () => {
   const app = await openScreen();
   const photoPath = sample.manifest.photos[0].file;
 
@@ -84,7 +84,7 @@ it('names a failing file and offers no restore', async () => {
   expect(queryRestoreButton()).toBeNull();
 });
 
-it('gives the cause for a refused file', async () => {
+test('gives the cause for a refused file', async () => {
   const app = await openScreen();
 
   await chooseZip(app, { 'holiday.jpg': toBytes('photo') });
@@ -92,7 +92,7 @@ it('gives the cause for a refused file', async () => {
   expect(await screen.findByText(/not a Scuffproof package/)).toBeOnTheScreen();
 });
 
-it('offers no restore for a rental that is already on the phone', async () => {
+test('offers no restore for a rental that is already on the phone', async () => {
   const services = await createTestServices();
   await restorePackage(services.context, { zipPath: await writeZip(sample.entries) });
   const app = await openScreen(services);
@@ -103,7 +103,7 @@ it('offers no restore for a rental that is already on the phone', async () => {
   expect(queryRestoreButton()).toBeNull();
 });
 
-it('checks the same file again once space is freed', async () => {
+test('checks the same file again once space is freed', async () => {
   const app = await openScreen();
   jest.spyOn(app.platform.files, 'getFreeByteCount').mockResolvedValueOnce(0);
   await chooseZip(app, sample.entries);
@@ -114,7 +114,7 @@ it('checks the same file again once space is freed', async () => {
   expect(await screen.findByText('This package passed')).toBeOnTheScreen();
 });
 
-it('shows a failed restore and adds no rental', async () => {
+test('shows a failed restore and adds no rental', async () => {
   const app = await openScreen();
   await chooseZip(app, sample.entries);
   await screen.findByText('This package passed');
@@ -126,7 +126,7 @@ it('shows a failed restore and adds no rental', async () => {
   expect(await app.read(listRentals)).toEqual([]);
 });
 
-it('removes its copy of the ZIP when it closes', async () => {
+test('removes its copy of the ZIP when it closes', async () => {
   const app = await openScreen();
   await chooseZip(app, sample.entries);
   await screen.findByText('This package passed');

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
 import { getExportPaths } from '../../../src/services/exports/exportFiles';
-import { takePhoto } from '../../support/factories';
 import { createExportFixture } from '../../support/createExportFixture';
+import { takePhoto } from '../../support/factories';
 
 const PREVIEW_WITH_MAP = { kind: 'pdfPreview', options: { isMapIncluded: true } };
 

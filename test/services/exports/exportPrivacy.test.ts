@@ -1,10 +1,10 @@
 import { exportClaim } from '../../../src/services/exports/exportClaim';
 import { updatePhotoNote } from '../../../src/services/photos/updatePhotoNote';
+import { createExportFixture, GPS_EXIF } from '../../support/createExportFixture';
 import { createJpegFile } from '../../support/createJpegFile';
 import { exportPackage } from '../../support/exportPackage';
 import { importPhoto, takePhoto } from '../../support/factories';
 import { readPdf } from '../../support/readPdf';
-import { GPS_EXIF, createExportFixture } from '../../support/createExportFixture';
 
 /** The text of the report and of every text file in the package. */
 function getAllText({ entries, readText }) {

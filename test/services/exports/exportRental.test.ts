@@ -2,9 +2,9 @@ import { readFile, rm, stat, writeFile } from 'node:fs/promises';
 
 import { getExportPaths } from '../../../src/services/exports/exportFiles';
 import { deleteRental } from '../../../src/services/rentals/deleteRental';
+import { createExportFixture } from '../../support/createExportFixture';
 import { exportPackage } from '../../support/exportPackage';
 import { completeStage, createRental } from '../../support/factories';
-import { createExportFixture } from '../../support/createExportFixture';
 
 const WATERMARK = 'Preview – not a complete evidence package';
 

@@ -5,12 +5,12 @@ import { restorePackage } from '../../../src/services/packages/restorePackage';
 import { deletePhoto } from '../../../src/services/photos/deletePhoto';
 import { updatePhotoNote } from '../../../src/services/photos/updatePhotoNote';
 import { computeSha256 } from '../../support/computeSha256';
+import { createExportFixture } from '../../support/createExportFixture';
 import { createJpegFile } from '../../support/createJpegFile';
 import { createTemporaryDirectory } from '../../support/createTemporaryDirectory';
 import { createTestServices } from '../../support/createTestServices';
 import { exportPackage } from '../../support/exportPackage';
 import { finishStage, importPhoto, takePhoto } from '../../support/factories';
-import { createExportFixture } from '../../support/createExportFixture';
 
 test('the ZIP holds the report, manifests, originals, timestamp files and instructions', async () => {
   const { context, rentalId } = await createExportFixture({ isTimestampRequested: true });

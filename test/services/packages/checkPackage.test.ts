@@ -38,14 +38,14 @@ async function getFailures(zipEntries) {
 }
 
 describe('an intact package', () => {
-  it('passes with every file counted', async () => {
+  test('passes with every file counted', async () => {
     expect(await checkEntries(entries)).toMatchObject({
       failures: [],
       fileCount: Object.keys(entries).length,
     });
   });
 
-  it('is summarised with its present and its omitted photos', async () => {
+  test('is summarised with its present and its omitted photos', async () => {
     expect((await checkEntries(entries)).summary).toMatchObject({
       vehicleLabel: 'Compact hatchback',
       photoCount: 4,
@@ -53,7 +53,7 @@ describe('an intact package', () => {
     });
   });
 
-  it('lists the timestamp of each set, with its signer', async () => {
+  test('lists the timestamp of each set, with its signer', async () => {
     const { photoSets } = await checkEntries(entries);
 
     expect(photoSets.map(({ label, timestamp }) => [label, timestamp])).toEqual([
@@ -70,7 +70,7 @@ describe('an intact package', () => {
     ]);
   });
 
-  it('leaves no extracted file behind', async () => {
+  test('leaves no extracted file behind', async () => {
     const { context, platform } = await createTestServices();
 
     await checkPackage(context, { zipPath: await writeZip(entries) });
@@ -80,7 +80,7 @@ describe('an intact package', () => {
 });
 
 describe('a package that was zipped again', () => {
-  it.each(['Škoda evidence/', 'Downloads/claim/', './'])(
+  test.each(['Škoda evidence/', 'Downloads/claim/', './'])(
     'gives the same result inside %s',
     async (prefix) => {
       expect(await checkEntries(prefixEntries(entries, prefix))).toEqual(
@@ -89,7 +89,7 @@ describe('a package that was zipped again', () => {
     },
   );
 
-  it('gives the same result with what macOS and Windows add', async () => {
+  test('gives the same result with what macOS and Windows add', async () => {
     const metadata = toBytes('metadata');
     const zippedAgain = {
       ...prefixEntries(entries, 'Evidence/'),
@@ -103,7 +103,7 @@ describe('a package that was zipped again', () => {
     expect(await checkEntries(zippedAgain)).toEqual(await checkEntries(entries));
   });
 
-  it('names a file that was zipped beside it', async () => {
+  test('names a file that was zipped beside it', async () => {
     const zippedAgain = { ...prefixEntries(entries, 'Evidence/'), 'letter.txt': toBytes('Hello') };
 
     expect(await getFailures(zippedAgain)).toEqual({
@@ -113,13 +113,13 @@ describe('a package that was zipped again', () => {
 });
 
 describe('file checks', () => {
-  it('name every file, and only that file, once it is altered', async () => {
+  test('name every file, and only that file, once it is altered', async () => {
     for (const path of Object.keys(entries)) {
       expect(Object.keys(await getFailures(alterLastByte(entries, path)))).toEqual([path]);
     }
   });
 
-  it('name every file, and only that file, once it is missing', async () => {
+  test('name every file, and only that file, once it is missing', async () => {
     for (const path of Object.keys(entries)) {
       expect(await getFailures(omitEntry(entries, path))).toEqual({
         [path]: 'It is missing from the package.',
@@ -127,25 +127,25 @@ describe('file checks', () => {
     }
   });
 
-  it('name all failing files at once', async () => {
+  test('name all failing files at once', async () => {
     const damaged = omitEntry(alterLastByte(entries, photoPath), 'report.pdf');
 
     expect(Object.keys(await getFailures(damaged)).sort()).toEqual([photoPath, 'report.pdf']);
   });
 
-  it('say what a failing photo shows', async () => {
+  test('say what a failing photo shows', async () => {
     const { failures } = await checkEntries(alterLastByte(entries, photoPath));
 
     expect(failures[0].subject).toBe('Pickup · Front');
   });
 
-  it('name an altered photo although SHA256SUMS was regenerated', async () => {
+  test('name an altered photo although SHA256SUMS was regenerated', async () => {
     expect(await getFailures(updateChecksums(alterLastByte(entries, photoPath)))).toEqual({
       [photoPath]: expect.stringContaining('has changed'),
     });
   });
 
-  it('name an added photo although SHA256SUMS was regenerated', async () => {
+  test('name an added photo although SHA256SUMS was regenerated', async () => {
     const added = updateChecksums({ ...entries, 'originals/pickup/extra.jpg': toBytes('photo') });
 
     expect(await getFailures(added)).toEqual({
@@ -153,7 +153,7 @@ describe('file checks', () => {
     });
   });
 
-  it('never read a path that SHA256SUMS names outside the package', async () => {
+  test('never read a path that SHA256SUMS names outside the package', async () => {
     const outsidePath = '../manifest/manifest.json';
     const line = `${computeSha256(entries['manifest.json'])}  ${outsidePath}\n`;
     const checksums = toBytes(Buffer.from(entries.SHA256SUMS).toString() + line);
@@ -165,7 +165,7 @@ describe('file checks', () => {
 });
 
 describe('photo set checks', () => {
-  it('fail a set without a timestamp whose capture time was edited', async () => {
+  test('fail a set without a timestamp whose capture time was edited', async () => {
     const edited = editManifest(entries, (manifest) => {
       manifest.photos[4].capturedAt = '2020-01-01T00:00:00.000Z';
     });
@@ -175,7 +175,7 @@ describe('photo set checks', () => {
     });
   });
 
-  it('fail the token when a photo and every hash were replaced consistently', async () => {
+  test('fail the token when a photo and every hash were replaced consistently', async () => {
     const altered = alterLastByte(entries, photoPath);
     const manifestText = Buffer.from(entries['timestamps/pickup.txt'])
       .toString()
@@ -193,13 +193,13 @@ describe('photo set checks', () => {
     });
   });
 
-  it('fail a token whose signature was altered', async () => {
+  test('fail a token whose signature was altered', async () => {
     expect(await getFailures(updateChecksums(alterLastByte(entries, TOKEN_PATH)))).toEqual({
       [TOKEN_PATH]: 'The timestamp’s signature is not valid.',
     });
   });
 
-  it('fail a genTime in manifest.json that is not the token’s', async () => {
+  test('fail a genTime in manifest.json that is not the token’s', async () => {
     const edited = editManifest(entries, (manifest) => {
       manifest.photoSets[0].timestamp.genTime = '2020-01-01T00:00:00.000Z';
     });
@@ -209,7 +209,7 @@ describe('photo set checks', () => {
     });
   });
 
-  it('show no signer for a token that failed', async () => {
+  test('show no signer for a token that failed', async () => {
     const { photoSets } = await checkEntries(alterLastByte(entries, TOKEN_PATH));
 
     expect(photoSets[0].timestamp).toEqual({ status: 'invalid' });

@@ -9,7 +9,7 @@ beforeAll(async () => {
 });
 
 // prettier-ignore
-it.each([
+test.each([
   ['a rental id that is a path', ({ rental }) => { rental.id = '../other'; }, '“rental.id”'],
   ['a photo path outside the package', ({ photos }) => { photos[0].file = '../a.jpg'; }, '“photos[0].file”'],
   ['a set name that is a path', ({ photoSets }) => { photoSets[0].name = '../a'; }, '“photoSets[0].name”'],

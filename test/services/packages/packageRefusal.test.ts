@@ -54,7 +54,7 @@ function addManyEntries() {
   return zipSync({ ...entries, ...Object.fromEntries(extraEntries) });
 }
 
-it.each([
+test.each([
   ['a file that is not a ZIP', () => CONTENT, 'packageNotZip'],
   ['an empty file', () => new Uint8Array(), 'packageNotZip'],
   ['a truncated download', () => zipSync(entries).subarray(0, 5_000), 'packageNotZip'],
@@ -87,7 +87,7 @@ it.each([
   expect(await getRefusal(createZip())).toEqual({ code, extractions: [] });
 });
 
-it('refuses a package that exceeds the free space without extracting anything', async () => {
+test('refuses a package that exceeds the free space without extracting anything', async () => {
   const zip = declareSizes(zipSync(entries), [150e6]);
 
   expect(await getRefusal(zip, { storage: 'low' })).toEqual({
@@ -96,7 +96,7 @@ it('refuses a package that exceeds the free space without extracting anything', 
   });
 });
 
-it.each([
+test.each([
   ['a newer formatVersion', 2, 'packageTooNew'],
   ['a manifest without a formatVersion', undefined, 'packageForeign'],
 ])('refuses %s after extracting only manifest.json', async (_, formatVersion, code) => {
@@ -105,13 +105,13 @@ it.each([
   expect(await getRefusal(zipSync(edited))).toEqual({ code, extractions: [['manifest.json']] });
 });
 
-it('refuses an entry that is larger than it declares as damaged', async () => {
+test('refuses an entry that is larger than it declares as damaged', async () => {
   const { code } = await getRefusal(declareSizes(zipSync(entries), [1]));
 
   expect(code).toBe('packageDamaged');
 });
 
-it('accepts exactly 2,000 entries and 8 GB', () => {
+test('accepts exactly 2,000 entries and 8 GB', () => {
   const paths = ['manifest.json', 'manifest.csv', 'report.pdf', ...Array(1_997).keys()];
   const archiveEntries = paths.map((path) => ({
     path: String(path),

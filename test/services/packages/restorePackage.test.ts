@@ -12,8 +12,8 @@ import { computeSha256 } from '../../support/computeSha256';
 import { createTestServices } from '../../support/createTestServices';
 import { exportPackage } from '../../support/exportPackage';
 import { createRental, finishStage, takePhoto } from '../../support/factories';
-import { readPdf } from '../../support/readPdf';
 import { alterLastByte, exportSampleRental, writeZip } from '../../support/packageFixtures';
+import { readPdf } from '../../support/readPdf';
 
 let sample;
 let rentalId;
@@ -49,7 +49,7 @@ async function createRestoredPhone() {
 const UNTOUCHED = { rentalCount: 0, hasDirectory: false };
 
 describe('a restored rental', () => {
-  it('has every original of the package, byte for byte', async () => {
+  test('has every original of the package, byte for byte', async () => {
     const { record, readEvidence } = await createRestoredPhone();
 
     const paths = record.photos.flatMap(({ filePath }) => filePath ?? []);
@@ -59,7 +59,7 @@ describe('a restored rental', () => {
     );
   });
 
-  it('has the token of the package', async () => {
+  test('has the token of the package', async () => {
     const { record, readEvidence } = await createRestoredPhone();
 
     expect(readEvidence(record.timestamps[0].tokenPath)).toEqual(
@@ -67,7 +67,7 @@ describe('a restored rental', () => {
     );
   });
 
-  it('has a labelled placeholder for each omitted photo', async () => {
+  test('has a labelled placeholder for each omitted photo', async () => {
     const { record } = await createRestoredPhone();
 
     const placeholders = record.photos.filter(({ filePath }) => filePath === null);
@@ -77,26 +77,26 @@ describe('a restored rental', () => {
     ]);
   });
 
-  it('is marked with the time of the restore', async () => {
+  test('is marked with the time of the restore', async () => {
     const { services, record } = await createRestoredPhone();
 
     expect(record.rental.restoredAt).toBe(services.clock.now().toISOString());
   });
 
-  it('has the timeline of the package, then a restored event', async () => {
+  test('has the timeline of the package, then a restored event', async () => {
     const { record } = await createRestoredPhone();
 
     const expectedTypes = [...sample.manifest.events.map(({ type }) => type), 'restored'];
     expect(record.events.map(({ type }) => type)).toEqual(expectedTypes);
   });
 
-  it('is locked, although it was unlocked where it was exported', async () => {
+  test('is locked, although it was unlocked where it was exported', async () => {
     const { record } = await createRestoredPhone();
 
     expect(record.rental).toMatchObject({ unlocked: false, unlockedBy: null });
   });
 
-  it('is unlocked for a renter with lifetime access', async () => {
+  test('is unlocked for a renter with lifetime access', async () => {
     const { services, restore, getRecord } = await createNewPhone();
     await buyProduct(services.context, 'lifetime');
 
@@ -105,7 +105,7 @@ describe('a restored rental', () => {
     expect((await getRecord()).rental).toMatchObject({ unlocked: true, unlockedBy: 'lifetime' });
   });
 
-  it('keeps its files at the next launch', async () => {
+  test('keeps its files at the next launch', async () => {
     const { services, record, readEvidence } = await createRestoredPhone();
 
     await services.relaunch();
@@ -113,7 +113,7 @@ describe('a restored rental', () => {
     expect(computeSha256(readEvidence(record.photos[0].filePath))).toBe(record.photos[0].sha256);
   });
 
-  it('continues its unfinished set', async () => {
+  test('continues its unfinished set', async () => {
     const { services, getRecord } = await createRestoredPhone();
 
     await takePhoto(services, { rentalId, stageKind: 'return', zone: 'boot_lid' });
@@ -124,7 +124,7 @@ describe('a restored rental', () => {
     expect(damageMarks.map(({ number }) => number)).toEqual([1, 2, 3]);
   });
 
-  it('gets the timestamp that was pending at export', async () => {
+  test('gets the timestamp that was pending at export', async () => {
     const oldPhone = await createTestServices({ conditions: { isOnline: false } });
     const pendingId = await createRental(oldPhone);
     await takePhoto(oldPhone, { rentalId: pendingId });
@@ -146,13 +146,13 @@ describe('the export of a restored rental', () => {
     return { services, ...(await exportPackage(services.context, rentalId)) };
   }
 
-  it('passes the check again', async () => {
+  test('passes the check again', async () => {
     const { services, zipPath } = await exportAgain();
 
     expect((await checkPackage(services.context, { zipPath })).failures).toEqual([]);
   });
 
-  it('lists the same rental, stages, sets, marks and photos', async () => {
+  test('lists the same rental, stages, sets, marks and photos', async () => {
     const { manifest } = await exportAgain();
 
     const { rental, stages, photoSets, damageMarks, photos } = sample.manifest;
@@ -165,13 +165,13 @@ describe('the export of a restored rental', () => {
     });
   });
 
-  it('says in the report that it was restored', async () => {
+  test('says in the report that it was restored', async () => {
     const { entries } = await exportAgain();
 
     expect(readPdf(entries['report.pdf']).text).toContain('Restored from a package');
   });
 
-  it('is recognised by a phone that restored the first package', async () => {
+  test('is recognised by a phone that restored the first package', async () => {
     const { zipPath } = await exportAgain();
     const { services } = await createRestoredPhone();
 
@@ -182,13 +182,13 @@ describe('the export of a restored rental', () => {
 });
 
 describe('a rental that is already on the phone', () => {
-  it('is reported by the check', async () => {
+  test('is reported by the check', async () => {
     const { services, file } = await createRestoredPhone();
 
     expect((await checkPackage(services.context, file)).isOnPhone).toBe(true);
   });
 
-  it('is not overwritten', async () => {
+  test('is not overwritten', async () => {
     const { record, restore, getRecord } = await createRestoredPhone();
 
     await expect(restore()).rejects.toMatchObject({ code: 'packageAlreadyRestored' });
@@ -196,7 +196,7 @@ describe('a rental that is already on the phone', () => {
     expect(await getRecord()).toEqual(record);
   });
 
-  it('survives a second restore that runs at the same time', async () => {
+  test('survives a second restore that runs at the same time', async () => {
     const { restore, getRecord, readEvidence } = await createNewPhone();
 
     const results = await Promise.allSettled([restore(), restore()]);
@@ -206,7 +206,7 @@ describe('a rental that is already on the phone', () => {
     expect(computeSha256(readEvidence(photo.filePath))).toBe(photo.sha256);
   });
 
-  it('can be restored again once it is deleted', async () => {
+  test('can be restored again once it is deleted', async () => {
     const { services, restore } = await createRestoredPhone();
     await deleteRental(services.context, { rentalId });
 
@@ -215,7 +215,7 @@ describe('a rental that is already on the phone', () => {
 });
 
 describe('nothing is restored', () => {
-  it('from a package that fails its check', async () => {
+  test('from a package that fails its check', async () => {
     const { restore, getState } = await createNewPhone(alterLastByte(sample.entries, 'report.pdf'));
 
     await expect(restore()).rejects.toMatchObject({ code: 'packageFailed' });
@@ -223,7 +223,7 @@ describe('nothing is restored', () => {
     expect(await getState()).toEqual(UNTOUCHED);
   });
 
-  it('when a file cannot be moved after others were', async () => {
+  test('when a file cannot be moved after others were', async () => {
     const { services, restore, getState } = await createNewPhone();
     const { moveFile } = services.platform.files;
     jest

@@ -1,7 +1,7 @@
 import { deletePhoto } from '../../../src/services/photos/deletePhoto';
 import { setDamageMarkListed } from '../../../src/services/photos/setDamageMarkListed';
-import { createRental } from '../../support/factories';
 import { createRentalFixture } from '../../support/createRentalFixture';
+import { createRental } from '../../support/factories';
 
 function deleteRentalPhoto({ context, rentalId }, photo) {
   return deletePhoto(context, { rentalId, photoId: photo.id });

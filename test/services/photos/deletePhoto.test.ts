@@ -1,7 +1,7 @@
 import { getExportDirectory } from '../../../src/services/paths';
 import { deletePhoto } from '../../../src/services/photos/deletePhoto';
-import { createRental } from '../../support/factories';
 import { createRentalFixture } from '../../support/createRentalFixture';
+import { createRental } from '../../support/factories';
 
 function deleteRentalPhoto({ context, rentalId }, photo) {
   return deletePhoto(context, { rentalId, photoId: photo.id });

@@ -2,8 +2,8 @@ import * as schema from '../../../src/database/schema';
 import { getExportDirectory } from '../../../src/services/paths';
 import { savePhoto } from '../../../src/services/photos/savePhoto';
 import { deleteRental } from '../../../src/services/rentals/deleteRental';
-import { createRental, takePhoto } from '../../support/factories';
 import { createRentalFixture } from '../../support/createRentalFixture';
+import { createRental, takePhoto } from '../../support/factories';
 
 test('every row of the rental is removed', async () => {
   const { context, rentalId, ...fixture } = await createRentalFixture();

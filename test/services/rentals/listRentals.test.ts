@@ -1,7 +1,7 @@
 import { deletePhoto } from '../../../src/services/photos/deletePhoto';
 import { listRentals } from '../../../src/services/rentals/listRentals';
-import { createRental } from '../../support/factories';
 import { createRentalFixture } from '../../support/createRentalFixture';
+import { createRental } from '../../support/factories';
 
 async function getFirstSummary({ context }) {
   return (await listRentals(context))[0];

@@ -13,7 +13,7 @@ const getRentalDirectory = (services, { rentalId }) =>
   `${services.platform.files.evidenceDirectory}/rentals/${rentalId}`;
 
 describe('a granted request', () => {
-  it('stores a token that OpenSSL accepts for the manifest hash', async () => {
+  test('stores a token that OpenSSL accepts for the manifest hash', async () => {
     const { services, requestAndWait, getRecord } = await createTimestampFixture();
 
     await requestAndWait();
@@ -26,7 +26,7 @@ describe('a granted request', () => {
     expect(stdout).toContain('Verification: OK');
   });
 
-  it('records the genTime of the token', async () => {
+  test('records the genTime of the token', async () => {
     const { services, requestAndWait, getTimestamp } = await createTimestampFixture();
 
     await requestAndWait();
@@ -38,7 +38,7 @@ describe('a granted request', () => {
     });
   });
 
-  it('adds a timestamped event that names the set', async () => {
+  test('adds a timestamped event that names the set', async () => {
     const { requestAndWait, getRecord } = await createTimestampFixture();
 
     await requestAndWait();
@@ -49,7 +49,7 @@ describe('a granted request', () => {
     });
   });
 
-  it('reports the change to subscribers', async () => {
+  test('reports the change to subscribers', async () => {
     const { services, target, requestAndWait } = await createTimestampFixture();
     const listener = jest.fn();
     services.context.changes.subscribe(listener);
@@ -59,7 +59,7 @@ describe('a granted request', () => {
     expect(listener).toHaveBeenCalledWith({ rentalId: target.rentalId });
   });
 
-  it('is never sent again', async () => {
+  test('is never sent again', async () => {
     const { requestSpy, requestAndWait } = await createTimestampFixture();
     await requestAndWait();
 
@@ -70,7 +70,7 @@ describe('a granted request', () => {
 });
 
 describe('an unsuccessful request', () => {
-  it('is pending and unsent while offline', async () => {
+  test('is pending and unsent while offline', async () => {
     const { requestSpy, requestAndWait, getTimestamp } = await createTimestampFixture({
       isOnline: false,
     });
@@ -81,7 +81,7 @@ describe('an unsuccessful request', () => {
     expect(requestSpy).not.toHaveBeenCalled();
   });
 
-  it('is pending when the authority stays silent', async () => {
+  test('is pending when the authority stays silent', async () => {
     const { requestAndWait, getTimestamp } = await createTimestampFixture({ authority: 'silent' });
 
     await requestAndWait();
@@ -89,7 +89,7 @@ describe('an unsuccessful request', () => {
     expect(await getTimestamp()).toMatchObject({ status: 'pending', error: null });
   });
 
-  it('is failed with the message when the authority refuses', async () => {
+  test('is failed with the message when the authority refuses', async () => {
     const { requestAndWait, getTimestamp } = await createTimestampFixture({ authority: 'refuse' });
 
     await requestAndWait();
@@ -101,7 +101,7 @@ describe('an unsuccessful request', () => {
     });
   });
 
-  it('loses its error when a retry is granted', async () => {
+  test('loses its error when a retry is granted', async () => {
     const { services, requestAndWait, getTimestamp } = await createTimestampFixture({
       authority: 'refuse',
     });
@@ -113,7 +113,7 @@ describe('an unsuccessful request', () => {
     expect(await getTimestamp()).toMatchObject({ status: 'granted', error: null });
   });
 
-  it('is failed with the cause when the token does not fit on the disk', async () => {
+  test('is failed with the cause when the token does not fit on the disk', async () => {
     const { services, requestAndWait, getTimestamp } = await createTimestampFixture();
     services.conditions.update({ storage: 'full' });
 
@@ -126,7 +126,7 @@ describe('an unsuccessful request', () => {
   });
 });
 
-it('rejects an unfinished photo set', async () => {
+test('rejects an unfinished photo set', async () => {
   const { services, target, getRecord } = await createTimestampFixture();
   const returnSet = (await getRecord()).photoSets[1];
 
@@ -135,7 +135,7 @@ it('rejects an unfinished photo set', async () => {
   ).rejects.toThrow(/no finished photo set/);
 });
 
-it('leaves nothing behind if the rental is deleted while the request is in flight', async () => {
+test('leaves nothing behind if the rental is deleted while the request is in flight', async () => {
   const { services, target, requestAndWait, runDuringNextRequest } = await createTimestampFixture();
   runDuringNextRequest(() => deleteRental(services.context, target));
 

@@ -10,7 +10,7 @@ describe('spacing', () => {
     return { ...fixture, secondTarget: await createFinishedPickup(fixture.services) };
   }
 
-  it('sends the first request at once', async () => {
+  test('sends the first request at once', async () => {
     const { services, requestAndWait } = await createTimestampFixture();
 
     await requestAndWait();
@@ -18,7 +18,7 @@ describe('spacing', () => {
     expect(services.clock.sleepDurationsMs).toEqual([]);
   });
 
-  it('sends two requests 15 s apart', async () => {
+  test('sends two requests 15 s apart', async () => {
     const { services, target, secondTarget, requestSpy } = await createTwoSets();
     const sentAtMs = [];
     requestSpy.mockImplementation(async () => {
@@ -33,7 +33,7 @@ describe('spacing', () => {
     expect(sentAtMs[1] - sentAtMs[0]).toBe(15_000);
   });
 
-  it('waits only for what remains of the 15 s', async () => {
+  test('waits only for what remains of the 15 s', async () => {
     const { services, secondTarget, requestAndWait } = await createTwoSets();
     await requestAndWait();
     services.clock.advance(11_000);
@@ -43,7 +43,7 @@ describe('spacing', () => {
     expect(services.clock.sleepDurationsMs).toEqual([4_000]);
   });
 
-  it('waits no more than 15 s after the clock is set back', async () => {
+  test('waits no more than 15 s after the clock is set back', async () => {
     const { services, secondTarget, requestAndWait } = await createTwoSets();
     await requestAndWait();
     services.clock.setTime('2020-01-01T00:00:00.000Z');
@@ -53,7 +53,7 @@ describe('spacing', () => {
     expect(services.clock.sleepDurationsMs).toEqual([15_000]);
   });
 
-  it('sends nothing for a rental that is deleted while it waits', async () => {
+  test('sends nothing for a rental that is deleted while it waits', async () => {
     const { services, secondTarget, requestSpy, requestAndWait } = await createTwoSets();
     await requestAndWait();
     jest
@@ -65,7 +65,7 @@ describe('spacing', () => {
     expect(requestSpy).toHaveBeenCalledTimes(1);
   });
 
-  it('does not delay closing the services', async () => {
+  test('does not delay closing the services', async () => {
     const { services, secondTarget, requestAndWait } = await createTwoSets();
     await requestAndWait();
     jest.spyOn(services.clock, 'sleep').mockReturnValue(new Promise(() => {}));
@@ -76,7 +76,7 @@ describe('spacing', () => {
 });
 
 describe('simultaneous triggers', () => {
-  it.each(['grant', 'refuse', 'silent'])(
+  test.each(['grant', 'refuse', 'silent'])(
     'send one request to an authority set to %s',
     async (authority) => {
       const { services, target, requestSpy } = await createTimestampFixture({ authority });
@@ -93,7 +93,7 @@ describe('simultaneous triggers', () => {
 });
 
 describe('automatic retries', () => {
-  it('grant a pending timestamp at launch', async () => {
+  test('grant a pending timestamp at launch', async () => {
     const { services, requestAndWait, getTimestamp } = await createTimestampFixture({
       isOnline: false,
     });
@@ -106,7 +106,7 @@ describe('automatic retries', () => {
     expect((await getTimestamp()).status).toBe('granted');
   });
 
-  it('grant a pending timestamp when the connection returns', async () => {
+  test('grant a pending timestamp when the connection returns', async () => {
     const { services, requestAndWait, getTimestamp } = await createTimestampFixture({
       isOnline: false,
     });
@@ -119,7 +119,7 @@ describe('automatic retries', () => {
     expect((await getTimestamp()).status).toBe('granted');
   });
 
-  it('follow a request that was lost when the connection dropped and returned', async () => {
+  test('follow a request that was lost when the connection dropped and returned', async () => {
     const { services, requestSpy, requestAndWait, getTimestamp } = await createTimestampFixture();
     startTimestampRetries(services.context);
     await waitForTimestamps(services.context);
@@ -136,7 +136,7 @@ describe('automatic retries', () => {
     expect((await getTimestamp()).status).toBe('granted');
   });
 
-  it('send nothing for a skipped timestamp', async () => {
+  test('send nothing for a skipped timestamp', async () => {
     const { services, requestSpy } = await createTimestampFixture();
 
     startTimestampRetries(services.context);
@@ -145,7 +145,7 @@ describe('automatic retries', () => {
     expect(requestSpy).not.toHaveBeenCalled();
   });
 
-  it('send nothing for a failed timestamp', async () => {
+  test('send nothing for a failed timestamp', async () => {
     const { services, requestSpy, requestAndWait } = await createTimestampFixture({
       authority: 'refuse',
     });
@@ -157,7 +157,7 @@ describe('automatic retries', () => {
     expect(requestSpy).toHaveBeenCalledTimes(1);
   });
 
-  it('stop when unsubscribed', async () => {
+  test('stop when unsubscribed', async () => {
     const { services, requestSpy, requestAndWait } = await createTimestampFixture({
       isOnline: false,
     });

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Icon, type IconName, Row, Touchable } from '../../../components/ui';
 import { createThemedStyles, radii, sizes, spacing } from '../../../design-system';
 import { formatNumber } from '../../../domain/format';
-import type { LocationStatus } from '../hooks/useLocationFix';
 import type { CameraZoom } from '../hooks/useCameraZoom';
+import type { LocationStatus } from '../hooks/useLocationFix';
 import { CameraText } from './CameraText';
 
 const CLOSE_UP_ZOOM = 2;

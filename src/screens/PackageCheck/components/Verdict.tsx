@@ -1,5 +1,5 @@
-import { Card, Divider, IconDisc, ListRow, Stack, Text } from '../../../components/ui';
 import { usePlatform } from '../../../components/PlatformContext';
+import { Card, Divider, IconDisc, ListRow, Stack, Text } from '../../../components/ui';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { formatCount, formatInstant, joinLabels } from '../../../domain/format';
 import type { PackageSummary } from '../../../services/packages/types';

@@ -1,4 +1,4 @@
-import { ListRow, LinkRow } from '../../../components/ui';
+import { LinkRow, ListRow } from '../../../components/ui';
 import { MarkBadge } from '../../../components/vehicle/MarkBadge';
 import type { DamageMarkDetail } from '../../../domain/damageMarks';
 import { formatCount, joinLabels } from '../../../domain/format';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Pane, useDisplayLayout } from '../../../components/layout';
-import type { Fold } from '../../../platform/views';
 import { STAGE_KINDS } from '../../../domain/types';
+import type { Fold } from '../../../platform/views';
 import { useStyles } from '../styles';
 import type { RentalDetail } from '../useRentalDetailScreen';
 import { DamageMapCard } from './DamageMapCard';

@@ -55,3 +55,12 @@ test('a rental without photos says what to do first', async () => {
 
   expect(await screen.findByText('Nothing to compare yet')).toBeOnTheScreen();
 });
+
+test('a rental without photos offers to start the pickup photos', async () => {
+  const { app } = await openRental();
+  await app.pressButton('Compare');
+
+  await app.pressButton('Start pickup photos');
+
+  expect(await screen.findByText('Pickup · Exterior · 1 of 22')).toBeOnTheScreen();
+});

@@ -8,6 +8,19 @@ import {
   UNBROKEN_TEXT_RENTAL,
 } from './steps';
 
+/** Runs in the page, on the preview's file system. */
+async function removeOneOriginalPerRental() {
+  let directory = await navigator.storage.getDirectory();
+  for (const name of ['device', 'evidence', 'rentals']) {
+    directory = await directory.getDirectoryHandle(name);
+  }
+  for await (const rentalId of directory.keys()) {
+    const rentalDirectory = await directory.getDirectoryHandle(rentalId);
+    const originals = await rentalDirectory.getDirectoryHandle('originals');
+    await originals.removeEntry((await originals.keys().next()).value);
+  }
+}
+
 export const EXPORT_SCENES: Scene[] = [
   {
     name: 'export-empty',
@@ -64,6 +77,17 @@ export const EXPORT_SCENES: Scene[] = [
     navigate: (preview) => pressButtons(preview, RETURNED_RENTAL, 'Export', 'Export and share'),
     expectedText: 'The export didn’t finish',
     primaryAction: 'Try again',
+  },
+  {
+    name: 'export-unreadable',
+    samples: 'standard',
+    async navigate(preview) {
+      await pressButtons(preview, RETURNED_RENTAL, 'Export');
+      await preview.page.evaluate(removeOneOriginalPerRental);
+      await pressButtons(preview, 'Export and share');
+    },
+    expectedText: '1 photo can’t be exported',
+    primaryAction: 'Export the rest',
   },
   {
     name: 'export-ready',

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { unzipSync, zipSync } from 'fflate';
 
 import type { Preview } from '../support/Preview';
-import type { Scene } from './scene';
+import { type Scene, waitForText } from './scene';
 import { pressButtons, RETURNED_RENTAL } from './steps';
 
 const EXPORT_TIMEOUT_MS = 120_000;
@@ -48,6 +48,18 @@ export const PACKAGE_SCENES: Scene[] = [
     navigate: (preview) => checkPackage(preview, Buffer.from('Not a ZIP')),
     expectedText: 'This file can’t be opened',
     primaryAction: 'Choose another ZIP',
+  },
+  {
+    name: 'package-loading',
+    samples: 'standard',
+    async navigate(preview) {
+      const zip = await exportPackage(preview);
+      await waitForText(preview.page, 'Add your first rental');
+      await preview.setConditions({ database: 'stalled' });
+      await checkPackage(preview, zip);
+    },
+    expectedText: 'Checking the package…',
+    primaryAction: 'Back',
   },
   {
     name: 'package-passed',

@@ -1,4 +1,4 @@
-import type { Scene } from './scene';
+import { type Scene, waitForText } from './scene';
 import {
   chooseOption,
   CURRENT_RENTAL,
@@ -16,6 +16,18 @@ export const PHOTO_SCENES: Scene[] = [
     samples: 'standard',
     navigate: (preview) => pressButtons(preview, CURRENT_RENTAL, /^View \d+ pickup photos/),
     expectedText: 'Pickup photos',
+    primaryAction: 'Add more photos',
+  },
+  {
+    name: 'gallery-empty',
+    samples: 'standard',
+    async navigate(preview) {
+      await pressButtons(preview, NEW_RENTAL, 'Start pickup photos', 'Take photo');
+      await waitForText(preview.page, /· 2 of 22/);
+      await pressButtons(preview, 'Close camera', 'View 1 pickup photo', 'Front');
+      await pressButtons(preview, 'Delete photo', 'Delete for good');
+    },
+    expectedText: 'No photos here',
     primaryAction: 'Add more photos',
   },
   {

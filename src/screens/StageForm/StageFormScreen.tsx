@@ -1,13 +1,6 @@
 import { Header, Screen } from '../../components/layout';
 import { RentalLoader } from '../../components/rental/RentalLoader';
-import {
-  Button,
-  Card,
-  ConfirmSheet,
-  ErrorNotice,
-  FormTextField,
-  SectionTitle,
-} from '../../components/ui';
+import { Button, Card, ErrorNotice, FormTextField, SectionTitle, Sheet } from '../../components/ui';
 import { formatNumber } from '../../domain/format';
 import { STAGE_LABELS } from '../../domain/labels';
 import type { RentalRecord, StageKind } from '../../domain/types';
@@ -73,12 +66,19 @@ function StageFormView({ record, stageKind, title }: StageFormViewProps) {
         <ReadingFields form={form} record={record} stageKind={stageKind} />
       </Screen>
       {unconfirmedReadings && (
-        <ConfirmSheet
+        <Sheet
           title="Check the odometer"
           message={`The return reading (${formatNumber(unconfirmedReadings.return)}) is lower than the pickup reading (${formatNumber(unconfirmedReadings.pickup)}). One of them may be mistyped.`}
-          confirmLabel="Save anyway"
-          cancelLabel="Correct it"
-          onConfirm={() => saveFields(unconfirmedReadings.fields)}
+          footer={
+            <>
+              <Button label="Correct it" onPress={cancelConfirmation} />
+              <Button
+                label="Save anyway"
+                variant="secondary"
+                onPress={() => saveFields(unconfirmedReadings.fields)}
+              />
+            </>
+          }
           onClose={cancelConfirmation}
         />
       )}

@@ -17,7 +17,10 @@ async function removeOneOriginalPerRental() {
   for await (const rentalId of directory.keys()) {
     const rentalDirectory = await directory.getDirectoryHandle(rentalId);
     const originals = await rentalDirectory.getDirectoryHandle('originals');
-    await originals.removeEntry((await originals.keys().next()).value);
+    const { value: fileName } = await originals.keys().next();
+    if (fileName) {
+      await originals.removeEntry(fileName);
+    }
   }
 }
 

@@ -64,6 +64,14 @@ test.describe('the desktop shell', () => {
     await expect(getApp(page).getByRole('heading', { name: 'Settings' })).toBeVisible();
   });
 
+  test('passes clicks to an app that is scaled down to fit', async ({ page }) => {
+    await page.setViewportSize({ width: 1280, height: 720 });
+
+    await getApp(page).getByRole('button', { name: 'New rental' }).click();
+
+    await expect(getApp(page).getByLabel('Vehicle')).toBeVisible();
+  });
+
   test('switches the app to the dark theme', async ({ page }) => {
     await page.getByRole('button', { name: 'Dark' }).click();
 

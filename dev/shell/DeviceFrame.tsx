@@ -25,9 +25,12 @@ export function DeviceFrame({ display, children }: { display: Display; children:
     return () => observer.disconnect();
   }, [width, height]);
 
+  // Playwright misplaces clicks in an iframe that the `scale` property shrinks.
+  const transform = `scale(${scale})`;
+
   return (
     <div className="device-area" ref={areaRef}>
-      <div className="device" style={{ width, height, scale, borderRadius: cornerRadius }}>
+      <div className="device" style={{ width, height, transform, borderRadius: cornerRadius }}>
         {children}
       </div>
     </div>

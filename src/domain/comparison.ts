@@ -3,7 +3,7 @@ import { describeDamageMark } from './labels';
 import { getSlotPairs } from './photoPairs';
 import { isDeleted } from './rentalRecord';
 import { getSlot } from './slots';
-import type { Photo, RentalRecord } from './types';
+import type { Photo, RentalRecord, StageKind } from './types';
 
 export interface Comparison {
   id: string;
@@ -15,12 +15,12 @@ export interface Comparison {
 function getDamageComparisons(record: RentalRecord): Comparison[] {
   return getDamageMarkDetails(record).flatMap((mark) => {
     const { id, photos } = mark;
-    const pickupPhotos = [...photos.pickup, ...photos.addendum].filter(
-      (photo) => photo.stageId === record.stages.pickup.id && !isDeleted(photo),
-    );
-    const returnPhotos = [...photos.return, ...photos.addendum].filter(
-      (photo) => photo.stageId === record.stages.return.id && !isDeleted(photo),
-    );
+    const getMarkPhotos = (stageKind: StageKind) =>
+      [...photos[stageKind], ...photos.addendum].filter(
+        (photo) => photo.stageId === record.stages[stageKind].id && !isDeleted(photo),
+      );
+    const pickupPhotos = getMarkPhotos('pickup');
+    const returnPhotos = getMarkPhotos('return');
     // The side with fewer photos repeats its last, so that every photo has something beside it.
     const pairCount = Math.max(pickupPhotos.length, returnPhotos.length);
     return Array.from({ length: pairCount }, (_, index) => ({

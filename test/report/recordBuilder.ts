@@ -1,3 +1,4 @@
+import { getPhotoSet } from '../../src/domain/rentalRecord';
 import { GUIDED_SLOT_KEYS, type SlotKey } from '../../src/domain/slots';
 import type {
   DamageMark,
@@ -10,6 +11,7 @@ import type {
   Timestamp,
 } from '../../src/domain/types';
 import type { ZoneKey } from '../../src/domain/zones';
+import { createStage } from '../../src/services/stages/createStage';
 import { computeSha256 } from '../support/computeSha256';
 
 // Builds records in memory, so that report tests need no database and no original files.
@@ -22,21 +24,8 @@ function addSeconds(instant: string, seconds: number) {
   return new Date(Date.parse(instant) + seconds * 1000).toISOString();
 }
 
-function createStage(kind: StageKind): Stage {
-  return {
-    id: kind,
-    rentalId: 'rental',
-    kind,
-    status: 'notStarted',
-    startedAt: null,
-    finishedAt: null,
-    utcOffsetMinutes: null,
-    manifestHash: null,
-    note: null,
-    odometerReading: null,
-    energyLevelPercent: null,
-    handoverMethod: null,
-  };
+function createRecordStage(kind: StageKind): Stage {
+  return { ...createStage('rental', kind), id: kind };
 }
 
 function createPhotoSet(stageKind: StageKind, overrides: Partial<PhotoSet> = {}): PhotoSet {
@@ -53,10 +42,6 @@ function createPhotoSet(stageKind: StageKind, overrides: Partial<PhotoSet> = {})
     lastSlotKey: null,
     ...overrides,
   };
-}
-
-function getPhotoSet(record: RentalRecord, photoSetId: string) {
-  return record.photoSets.find(({ id }) => id === photoSetId)!;
 }
 
 /** A rental without photos. Its main photo sets have the ids `pickup` and `return`. */
@@ -80,7 +65,7 @@ export function createRecord(rental: Partial<Rental> = {}): RentalRecord {
       updatedAt: STAGE_STARTS.pickup,
       ...rental,
     },
-    stages: { pickup: createStage('pickup'), return: createStage('return') },
+    stages: { pickup: createRecordStage('pickup'), return: createRecordStage('return') },
     photoSets: [createPhotoSet('pickup'), createPhotoSet('return')],
     photos: [],
     replacedPhotos: [],

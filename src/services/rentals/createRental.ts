@@ -2,28 +2,11 @@ import { hasLifetimeAccess } from '../../database/entitlementQueries';
 import { insertRentalRecord } from '../../database/rentalRecordQueries';
 import { parseInput } from '../../domain/parseInput';
 import { type RentalFieldsInput, rentalFieldsSchema } from '../../domain/rentalFields';
-import type { Stage, StageKind } from '../../domain/types';
 import type { ServiceContext } from '../context';
 import { createId } from '../createId';
 import { getDeviceTime } from '../deviceTime';
 import { createPhotoSet } from '../stages/createPhotoSet';
-
-function createStage(rentalId: string, kind: StageKind): Stage {
-  return {
-    id: createId(),
-    rentalId,
-    kind,
-    status: 'notStarted',
-    startedAt: null,
-    finishedAt: null,
-    utcOffsetMinutes: null,
-    manifestHash: null,
-    note: null,
-    odometerReading: null,
-    energyLevelPercent: null,
-    handoverMethod: null,
-  };
-}
+import { createStage } from '../stages/createStage';
 
 export async function createRental(
   context: ServiceContext,
